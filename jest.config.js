@@ -1,0 +1,34 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const aliases = { '^@/(.*)$': '<rootDir>/$1' };
+const sharedConfig = {
+  // make-plural ships ES modules only.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(make-plural|'),
+  ),
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/dist-'],
+};
+
+/** `*.test.ts` files test logic under Node. */
+const logicProject = {
+  ...sharedConfig,
+  displayName: 'logic',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  moduleNameMapper: aliases,
+};
+
+/** `*.test.tsx` files drive screens, once under each platform's preset. */
+const screenProjects = ['ios', 'android'].map((platform) => ({
+  ...sharedConfig,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test-support/setup.ts'],
+  moduleNameMapper: {
+    ...aliases,
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+}));
+
+module.exports = { testTimeout: 120_000, projects: [logicProject, ...screenProjects] };

@@ -1,0 +1,2 @@
+export * from './arithmetic';
+export { Decimal, HUNDRED, ONE, ZERO, toDecimal, type DecimalValue } from './decimal';
