@@ -79,7 +79,7 @@ function createUnexpectedTokenError(state: ParserState): ExpressionError {
 function parseRelation(state: ParserState): SyntaxNode {
   const left = parseSum(state);
   if (acceptToken(state, 'as')) {
-    expectToken(state, '%');
+    expectToken(state, 'prefixPercent');
     expectToken(state, 'of');
     return { type: 'binary', operator: 'as', left, right: parseSum(state) };
   }
@@ -131,7 +131,7 @@ function parsePower(state: ParserState): SyntaxNode {
 }
 
 function parsePercent(state: ParserState): SyntaxNode {
-  if (acceptToken(state, '%')) return { type: 'percent', operand: parsePrimary(state) };
+  if (acceptToken(state, 'prefixPercent')) return { type: 'percent', operand: parsePrimary(state) };
   let node = parsePrimary(state);
   while (acceptToken(state, '%')) node = { type: 'percent', operand: node };
   return node;

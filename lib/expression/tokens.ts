@@ -13,6 +13,8 @@ export type TokenType =
   | '/'
   | '^'
   | '%'
+  /** A percent sign before its number, as in Turkish %25. */
+  | 'prefixPercent'
   | '√'
   | '('
   | ')'

@@ -1,0 +1,12 @@
+import * as v from 'valibot';
+import { provenanceSchema, sourceSchema } from './source';
+
+/** The header of each file in data/national. The statutory figures follow it. */
+export const dataSetSchema = v.looseObject({
+  year: v.number(),
+  version: v.string(),
+  /** The last day that the figures cover; omitted for a rule with no set end. */
+  validTo: v.optional(v.pipe(v.string(), v.isoDate())),
+  sources: v.pipe(v.array(sourceSchema), v.nonEmpty()),
+  provenance: provenanceSchema,
+});

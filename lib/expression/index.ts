@@ -1,0 +1,9 @@
+export { formatExpression, getOfWord, localizeAtoms } from './display';
+export type { ExpressionErrorCode } from './errors';
+export {
+  MAX_EXPRESSION_LENGTH,
+  evaluateCanonical,
+  evaluateExpression,
+  type Evaluation,
+} from './evaluate';
+export { getErrorMessage, type InputErrorCode } from './errorMessage';

@@ -1,0 +1,144 @@
+import type { Locale } from '@/lib/locale';
+import { getNumberFormat } from '@/lib/number-format/conventions';
+import { readNumeral } from '@/lib/number-format/read';
+import { normalizeCharacters } from './characters';
+import { getLexicon } from './lexicon';
+import { endsOperand, type Token, type TokenType } from './tokens';
+import { matchAt, readWord, type VariableNames } from './words';
+
+/** A space groups digits only before exactly three more, and an apostrophe only before a digit. */
+const LOCALIZED_DIGITS = /(?:[\d.,]|'(?=\d)| (?=\d{3}(?!\d)))+/y;
+const CANONICAL_DIGITS = /[\d.]+/y;
+const CANONICAL_NUMERAL = /^\d*\.?\d*$/;
+const EXPONENT = /e[+-]?\d+/iy;
+/** In canonical text, quotes hold digits that had no single reading, exactly as they were typed. */
+const QUOTED_DIGITS = /"[^"]*"/y;
+/** ¢ is left out, since dropping it would turn cents into dollars. */
+const CURRENCY_SYMBOL = /(?:US|CA|AU|NZ|HK|MX|NT|[ACRS])\$|(?!¢)\p{Sc}/uy;
+const CLOSING_PUNCTUATION = /[=?\s]+$/y;
+const SUPERSCRIPT_DIGITS: Record<string, string> = { '²': '2', '³': '3' };
+const NO_VARIABLES: VariableNames = new Set();
+
+interface Scanner {
+  text: string;
+  tokens: Token[];
+  /** Undefined for canonical text. */
+  locale: Locale | undefined;
+  variables: VariableNames;
+}
+
+/** Never throws: what cannot be read becomes an `unknown` or `ambiguousNumber` token. */
+export function tokenize(input: string, locale?: Locale, variables = NO_VARIABLES): Token[] {
+  const scanner: Scanner = { text: normalizeCharacters(input), tokens: [], locale, variables };
+  for (let index = 0; index < input.length;) index += scanToken(scanner, index);
+  return scanner.tokens;
+}
+
+function getPreviousType({ tokens }: Scanner): TokenType | undefined {
+  return tokens[tokens.length - 1]?.type;
+}
+
+function pushToken(scanner: Scanner, type: TokenType, text: string, position: number): void {
+  const isPrefix = type === '%' && !endsOperand(getPreviousType(scanner));
+  scanner.tokens.push({ type: isPrefix ? 'prefixPercent' : type, text, position });
+}
+
+/** Each `scan` function returns the number of characters that it consumed. */
+function scanToken(scanner: Scanner, index: number): number {
+  const character = scanner.text.charAt(index);
+  if (isDigit(character)) return scanNumber(scanner, index);
+  switch (character) {
+    case ' ':
+      return 1;
+    case '*': {
+      const isPower = scanner.text[index + 1] === '*' && scanner.locale !== undefined;
+      pushToken(scanner, isPower ? '^' : '*', isPower ? '^' : '*', index);
+      return isPower ? 2 : 1;
+    }
+    case '-':
+      // The hyphen in "1200-এর" joins a suffix to its number.
+      if (!startsOfWord(scanner, index + 1)) pushToken(scanner, '-', '-', index);
+      return 1;
+    case '+':
+    case '/':
+    case '^':
+    case '%':
+    case '√':
+    case '(':
+    case ')':
+      pushToken(scanner, character, character, index);
+      return 1;
+    case '.':
+    case ',':
+      if (isDigit(scanner.text.charAt(index + 1))) return scanNumber(scanner, index);
+  }
+  return scanOther(scanner, index);
+}
+
+function isDigit(character: string): boolean {
+  return character >= '0' && character <= '9';
+}
+
+function startsOfWord(scanner: Scanner, index: number): boolean {
+  const { text, locale, variables } = scanner;
+  // Only Indic scripts join with a hyphen; after Latin letters it is always a minus sign.
+  if (text.charAt(index) < '\u0900' || !isDigit(text.charAt(index - 2))) return false;
+  return readWord(text, index, getLexicon(locale), variables, true)?.keywords[0]?.type === 'of';
+}
+
+function scanNumber(scanner: Scanner, index: number): number {
+  const { text, locale } = scanner;
+  const digits = matchAt(locale ? LOCALIZED_DIGITS : CANONICAL_DIGITS, text, index) || ',';
+  const numeral = locale ? readNumeral(digits, getNumberFormat(locale)) : readCanonical(digits);
+  if (numeral === undefined) {
+    pushToken(scanner, 'ambiguousNumber', locale ? `"${digits}"` : digits, index);
+    return digits.length;
+  }
+  const exponent = matchAt(EXPONENT, text, index + digits.length);
+  pushToken(scanner, 'number', exponent ? numeral + exponent.toLowerCase() : numeral, index);
+  return digits.length + exponent.length;
+}
+
+function readCanonical(digits: string): string | undefined {
+  return CANONICAL_NUMERAL.test(digits) ? digits : undefined;
+}
+
+function scanOther(scanner: Scanner, index: number): number {
+  const { text, locale, variables } = scanner;
+  const symbol = matchAt(CURRENCY_SYMBOL, text, index);
+  if (symbol) return symbol.length;
+
+  // Turkish joins a suffix to its number with an apostrophe.
+  const wordIndex = text[index] === "'" ? index + 1 : index;
+  const previousType = getPreviousType(scanner);
+  const followsOperand = endsOperand(previousType) || scanner.tokens.at(-2)?.type === 'as';
+  const word = readWord(text, wordIndex, getLexicon(locale), variables, followsOperand);
+  if (!word) return scanPunctuation(scanner, index);
+  for (const { type, text: spelling } of word.keywords) {
+    if (type !== 'ignored') pushToken(scanner, type, spelling, wordIndex);
+  }
+  return wordIndex - index + word.length;
+}
+
+function scanPunctuation(scanner: Scanner, index: number): number {
+  const { text, locale } = scanner;
+  const character = String.fromCodePoint(text.codePointAt(index) ?? 0);
+  const closingPunctuation = matchAt(CLOSING_PUNCTUATION, text, index);
+  if (closingPunctuation) return closingPunctuation.length;
+
+  const quotedDigits = locale ? '' : matchAt(QUOTED_DIGITS, text, index);
+  if (quotedDigits) {
+    pushToken(scanner, 'ambiguousNumber', quotedDigits, index);
+    return quotedDigits.length;
+  }
+  const exponent = SUPERSCRIPT_DIGITS[character];
+  if (exponent) {
+    pushToken(scanner, '^', '^', index);
+    pushToken(scanner, 'number', exponent, index);
+  } else if (!/[\s"]/.test(character)) {
+    // A stray separator is quoted, so that it cannot join a number in canonical text.
+    const isSeparator = locale !== undefined && /[.,]/.test(character);
+    pushToken(scanner, 'unknown', isSeparator ? `"${character}"` : character, index);
+  }
+  return character.length;
+}

@@ -1,0 +1,10 @@
+export { getNumberFormat, localizeDigits } from './conventions';
+export {
+  formatAllDigits,
+  formatFixed,
+  formatMoney,
+  formatNumber,
+  formatPercent,
+  formatResult,
+  isRoundedForDisplay,
+} from './format';

@@ -1,0 +1,17 @@
+import currencies from '@/data/cldr/currencies.json';
+
+const currencyByRegion: Record<string, string> = currencies.currencyByRegion;
+const symbols: Record<string, { local: string; foreign: string }> = currencies.symbols;
+
+export const REGION_CODES = Object.keys(currencyByRegion);
+export const CURRENCY_CODES = Object.keys(symbols);
+
+export function getRegionCurrency(region: string): string {
+  return currencyByRegion[region] ?? 'USD';
+}
+
+/** `$` for the region's own dollar, and `US$` or `CA$` for another region's. */
+export function getCurrencySymbol(currency: string, region: string): string {
+  const kind = getRegionCurrency(region) === currency ? 'local' : 'foreign';
+  return symbols[currency]?.[kind] ?? currency;
+}

@@ -1,0 +1,27 @@
+/** Writes data/cldr from the CLDR packages: number formats, currencies, and names per language. */
+import { writeFileSync } from 'node:fs';
+import { LANGUAGE_CODES } from '@/constants/languages';
+import { buildNames } from './cldr/names';
+import { buildNumberFormats } from './cldr/numberFormats';
+import { readLocale, readRegionCurrencies } from './cldr/source';
+
+function writeJson(name: string, content: object): void {
+  writeFileSync(`data/cldr/${name}.json`, `${JSON.stringify(content, null, 1)}\n`);
+}
+
+const currencyByRegion = readRegionCurrencies();
+const regions = Object.keys(currencyByRegion);
+const currencies = [...new Set(Object.values(currencyByRegion))].sort();
+const englishCurrencies = readLocale('numbers', 'en-001', 'currencies').numbers.currencies;
+
+/** `local` is used where the currency circulates ($), `foreign` elsewhere (US$). */
+const symbols = currencies.map((code) => {
+  const { symbol = code, 'symbol-alt-narrow': narrowSymbol } = englishCurrencies[code] ?? {};
+  return [code, { local: narrowSymbol ?? symbol, foreign: symbol }];
+});
+
+writeJson('currencies', { currencyByRegion, symbols: Object.fromEntries(symbols) });
+writeJson('number-formats', buildNumberFormats(regions));
+for (const language of LANGUAGE_CODES) {
+  writeJson(`names/${language}`, buildNames(language, regions, currencies));
+}

@@ -1,0 +1,3 @@
+import type { ToolEntry } from './entry';
+
+export const BORROWING_TOOLS: ToolEntry[] = [];

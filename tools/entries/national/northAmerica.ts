@@ -1,0 +1,3 @@
+import type { ToolEntry } from '../entry';
+
+export const NORTH_AMERICAN_TOOLS: ToolEntry[] = [];

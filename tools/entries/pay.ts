@@ -1,0 +1,3 @@
+import type { ToolEntry } from './entry';
+
+export const PAY_TOOLS: ToolEntry[] = [];

@@ -1,0 +1,130 @@
+/** Resolves a tool's fields against what the user has entered. */
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { ZERO, round, type Decimal } from '@/lib/decimal';
+import { createDraft, previewDraft } from '@/lib/draft';
+import { evaluateCanonical, getErrorMessage } from '@/lib/expression';
+import { asDate, asMessage, asNumber, type Displayable } from '@/lib/quantity';
+import type { DateField, EnteredValues, Field, Fields, ListField, NumberField } from './fields';
+
+export interface FormField<F extends Field = Field> {
+  /** The key in `EnteredValues`: `bill`, or `items.0.price` inside a list. */
+  path: string;
+  field: F;
+  /** The entered text or the default: a canonical expression, an option id, a date or a count. */
+  text: string;
+  value: unknown;
+  /** True for an empty field that the result needs. */
+  isMissing: boolean;
+  error?: Displayable;
+  /** The visible fields of each item, for a list. */
+  items?: FormField[][];
+}
+
+export interface Form {
+  /** The visible fields. */
+  fields: FormField[];
+  /** The value of every field by id, hidden ones included. */
+  inputs: Record<string, unknown>;
+}
+
+type Reading = Pick<FormField, 'text' | 'value' | 'error' | 'items'> & { isMissing?: boolean };
+
+function isVisible({ when = {} }: Field, inputs: Form['inputs']): boolean {
+  return Object.entries(when).every(([id, expected]) =>
+    Array.isArray(expected) ? expected.includes(inputs[id]) : inputs[id] === expected,
+  );
+}
+
+function findRangeError(field: NumberField, value: Decimal): Displayable | undefined {
+  const isFraction = field.decimals === 0 && !value.isInteger();
+  if (!isFraction && value.gte(field.min) && value.lte(field.max)) return undefined;
+  const key = field.decimals === 0 ? 'form.error.integerRange' : 'form.error.range';
+  return asMessage(key, { min: asNumber(field.min), max: asNumber(field.max) });
+}
+
+function readNumber(field: NumberField, text: string): Reading {
+  if (text === '' || text === '-') return { text, value: ZERO, isMissing: !field.isOptional };
+  const evaluation = evaluateCanonical(text);
+  // A trailing operator is ignored, so the result stays while the next operand is typed.
+  const exactValue = evaluation.value ?? previewDraft(createDraft(text));
+  if (!exactValue)
+    return { text, value: ZERO, error: getErrorMessage(evaluation.error ?? 'syntax') };
+  const value = field.decimals ? round(exactValue, field.decimals) : exactValue;
+  return { text, value, error: findRangeError(field, value) };
+}
+
+function readDate(field: DateField, text: string): Reading {
+  if (text === '') return { text, value: text, isMissing: true };
+  const isInRange = isValid(parseISO(text)) && text >= field.min && text <= field.max;
+  const error = asMessage('form.error.dateRange', {
+    min: asDate(field.min),
+    max: asDate(field.max),
+  });
+  return { text, value: text, error: isInRange ? undefined : error };
+}
+
+/** The values under `prefix`, with the prefix removed from their paths. */
+export function selectByPrefix(entered: EnteredValues, prefix: string): EnteredValues {
+  const entries = Object.entries(entered).filter(([path]) => path.startsWith(prefix));
+  return Object.fromEntries(entries.map(([path, text]) => [path.slice(prefix.length), text]));
+}
+
+function readList(field: ListField, path: string, entered: EnteredValues): Reading {
+  const enteredCount = Number(entered[path] ?? field.defaultCount) || field.minCount;
+  const count = Math.min(Math.max(enteredCount, field.minCount), field.maxCount);
+  const forms = Array.from({ length: count }, (_, index) => {
+    const prefix = `${path}.${index}.`;
+    return readForm(field.getItemFields(index, selectByPrefix(entered, prefix)), entered, prefix);
+  });
+  const value = forms.map((form) => form.inputs);
+  return { text: String(count), value, items: forms.map((form) => form.fields) };
+}
+
+function readField(field: Field, path: string, entered: EnteredValues): Reading {
+  const enteredText = entered[path];
+  switch (field.type) {
+    case 'number':
+      return readNumber(field, enteredText ?? field.default ?? '');
+    case 'choice': {
+      const text = field.options.find(({ id }) => id === enteredText)?.id ?? field.default;
+      return { text, value: text };
+    }
+    case 'toggle': {
+      const text = enteredText ?? String(field.default);
+      return { text, value: text === 'true' };
+    }
+    case 'date':
+      return readDate(field, enteredText ?? field.default ?? '');
+    case 'text':
+      return { text: enteredText ?? '', value: enteredText?.trim() ?? '' };
+    case 'list':
+      return readList(field, path, entered);
+  }
+}
+
+export function readForm(fields: Fields, entered: EnteredValues, prefix = ''): Form {
+  const form: Form = { fields: [], inputs: {} };
+  for (const [id, field] of Object.entries(fields)) {
+    const path = prefix + id;
+    const isShown = isVisible(field, form.inputs);
+    const reading = readField(field, path, isShown ? entered : {});
+    form.inputs[id] = reading.value;
+    if (isShown) form.fields.push({ isMissing: false, ...reading, path, field });
+  }
+  return form;
+}
+
+/** Every visible field in display order, with those of list items after their list. */
+export function flattenFields(fields: readonly FormField[]): FormField[] {
+  return fields.flatMap((formField) => [
+    formField,
+    ...flattenFields(formField.items?.flat() ?? []),
+  ]);
+}
+
+export function listNumberFields(fields: readonly FormField[]): FormField<NumberField>[] {
+  return flattenFields(fields).filter(
+    (formField): formField is FormField<NumberField> => formField.field.type === 'number',
+  );
+}

@@ -1,0 +1,4 @@
+/** What a tool definition imports. */
+export * from './definition';
+export * from './fields';
+export type * from './results';
