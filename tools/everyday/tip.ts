@@ -1,0 +1,107 @@
+import { add, ceil, divide, multiply, subtract, toPercent, type Decimal } from '@/lib/decimal';
+import { splitEqually } from '@/lib/finance/allocation';
+import { asCount, asMessage, asMoney, asPercent } from '@/lib/quantity';
+import {
+  choiceField,
+  defineTool,
+  integerField,
+  moneyField,
+  percentField,
+  toggleField,
+  type Figure,
+} from '@/tools/framework';
+import { getPercentAmount } from '@/tools/shared/percentOrAmount';
+
+/** One figure per distinct share, the largest first. */
+function groupShares(shares: readonly Decimal[]): Figure[] {
+  const amounts = new Set(shares.map((share) => share.toFixed()));
+  return [...amounts].map((amount) => ({
+    label: asCount(
+      'everydayMoney.tip.payerCount',
+      shares.filter((share) => share.eq(amount)).length,
+    ),
+    value: asMoney(amount),
+  }));
+}
+
+export default defineTool({
+  getFields: () => ({
+    bill: moneyField({ label: 'everydayMoney.tip.bill', min: '0.01', example: '84' }),
+    tipRate: percentField({
+      label: 'everydayMoney.tip.tip',
+      presets: ['10', '15', '18', '20'],
+      default: '15',
+    }),
+    people: integerField({
+      label: 'field.people',
+      min: '1',
+      max: '100',
+      default: '2',
+      hasStepper: true,
+    }),
+    roundsUp: toggleField({ label: 'everydayMoney.tip.roundUp', default: false }),
+    tax: moneyField({ label: 'everydayMoney.tip.taxInBill', isOptional: true, isAdvanced: true }),
+    tipBase: choiceField({
+      label: 'everydayMoney.tip.tipBase',
+      options: [
+        { id: 'beforeTax', label: 'result.beforeTax' },
+        { id: 'afterTax', label: 'result.afterTax' },
+      ],
+      default: 'beforeTax',
+      isAdvanced: true,
+    }),
+  }),
+
+  calculateResult({ bill, tipRate, people, roundsUp, tax, tipBase }) {
+    if (tax.gte(bill)) return { fieldId: 'tax', message: 'everydayMoney.tip.taxTooHigh' };
+
+    const tippedAmount = tipBase === 'beforeTax' ? subtract(bill, tax) : bill;
+    const exactTotal = add(bill, getPercentAmount(tippedAmount, tipRate));
+    const total = roundsUp ? multiply(ceil(divide(exactTotal, people)), people) : exactTotal;
+    const tip = subtract(total, bill);
+    const shareFigures = groupShares(splitEqually(total, people.toNumber()));
+    const isUneven = shareFigures.length > 1;
+    const roundingCaption = total.gt(exactTotal)
+      ? asMessage('everydayMoney.tip.roundedTip', {
+          rate: asPercent(toPercent(divide(tip, tippedAmount)), 1),
+        })
+      : undefined;
+
+    return {
+      headline: {
+        label: people.eq(1) ? 'everydayMoney.youPay' : 'everydayMoney.tip.eachPays',
+        value: asMoney(ceil(divide(total, people), 2)),
+        caption: isUneven ? 'everydayMoney.tip.unevenShares' : roundingCaption,
+        figures: [
+          { label: 'everydayMoney.tip.tip', value: asMoney(tip) },
+          { label: 'result.total', value: asMoney(total) },
+        ],
+      },
+      blocks: [
+        isUneven && { type: 'figures', title: 'everydayMoney.tip.shares', figures: shareFigures },
+        {
+          type: 'breakdown',
+          title: 'result.whereItGoes',
+          rows: [
+            ...(tax.isZero()
+              ? [{ label: 'everydayMoney.tip.bill', amount: bill }]
+              : [
+                  { label: 'result.beforeTax', amount: subtract(bill, tax) },
+                  { label: 'result.tax', amount: tax },
+                ]),
+            { label: 'everydayMoney.tip.tip', amount: tip },
+          ],
+          total: { label: 'result.total', amount: total },
+        },
+      ],
+    };
+  },
+
+  assumptions: ['everydayMoney.tip.billAssumption', 'everydayMoney.tip.roundingAssumption'],
+  sources: [
+    {
+      title: 'Internal Revenue Service',
+      url: 'https://www.irs.gov/businesses/small-businesses-self-employed/tip-recordkeeping-and-reporting',
+    },
+  ],
+});
