@@ -1,0 +1,3 @@
+export * from './catalog';
+export * from './convert';
+export * from './preferences';
