@@ -18,9 +18,10 @@ const CENT = '0.01';
 export function allocateMoney(total: Decimal, weights: readonly DecimalValue[]): Decimal[] {
   const totalWeight = sum(weights);
   const shares = weights.map((weight, index) => {
-    const exact = divide(multiply(total, weight), totalWeight);
-    const amount = floor(exact, 2);
-    return { index, amount, remainder: subtract(exact, amount) };
+    const dividend = multiply(total, weight);
+    const amount = floor(divide(dividend, totalWeight), 2);
+    // Taken before the division, whose rounding would make equal remainders differ.
+    return { index, amount, remainder: subtract(dividend, multiply(amount, totalWeight)) };
   });
   const leftover = subtract(total, sum(shares.map((share) => share.amount)));
   const byRemainder = [...shares].sort(

@@ -26,7 +26,7 @@ const STEADY_PACE = { kilocalories: 500, kilogram: '0.5', pound: '1' };
 type Pace = typeof STEADY_PACE;
 
 function describeEnergy(kilocalories: Decimal): Displayable {
-  return withUnit(asNumber(kilocalories, 0), 'kilocalorie');
+  return withUnit(asNumber(round(kilocalories)), 'kilocalorie');
 }
 
 export default defineTool({
