@@ -9,6 +9,8 @@ export interface PayInput {
   region?: string | null;
   /** The `areaId` or the `name` of one of the region's local taxes. */
   localArea?: string | null;
+  /** Calculates as if no local tax existed, including one that a whole region levies. */
+  excludesLocalTax?: boolean;
   /** Shorthand for `options.filingStatus`. */
   filingStatus?: string;
   options?: Record<string, DecimalValue | boolean | undefined>;
@@ -42,24 +44,28 @@ export function findLocalTax(table: RateTable, input: PayInput): LocalTax | unde
   return localTax;
 }
 
+/** The table's options, the region's and those of self-employment, whatever their `when`. */
+export function listOptions(table: RateTable, input: Omit<PayInput, 'grossAnnual'>): TaxOption[] {
+  return [
+    ...(table.options ?? []),
+    ...(findRegion(table, input.region)?.options ?? []),
+    ...((input.business && table.selfEmployment?.options) ?? []),
+  ];
+}
+
 /** Gives every option a value. An option's `when` may read the region and earlier options. */
 export function resolveOptions(
   table: RateTable,
   input: Omit<PayInput, 'grossAnnual'>,
 ): ResolvedOptions {
   const region = findRegion(table, input.region);
-  const options = [
-    ...(table.options ?? []),
-    ...(region?.options ?? []),
-    ...((input.business && table.selfEmployment?.options) ?? []),
-  ];
   const givenValues = { filingStatus: input.filingStatus, ...input.options } as NonNullable<
     PayInput['options']
   >;
   const amounts = new Map<string, Decimal>();
   const choices = new Map([['region', region?.id ?? '']]);
   const visibleOptions: TaxOption[] = [];
-  for (const option of options) {
+  for (const option of listOptions(table, input)) {
     const isVisible =
       option.when === undefined ||
       !createScope({ rules: [], amounts, choices }).evaluateScalar(option.when).isZero();

@@ -4,6 +4,12 @@ export interface LineSelection {
   region?: TaxRegion;
   localTax?: LocalTax;
   isSelfEmployed?: boolean;
+  excludesLocalTax?: boolean;
+}
+
+/** True when the region levies a local tax itself, or has areas that do. */
+export function hasLocalTax(region: TaxRegion): boolean {
+  return region.localTaxes !== undefined || region.lines.some(({ kind }) => kind === 'localTax');
 }
 
 function listLocalTaxLines({ rate, base = 'gross', lines = [], name }: LocalTax): TaxLine[] {
@@ -32,5 +38,8 @@ export function listLines(table: RateTable, selection: LineSelection): TaxLine[]
     ...(selection.localTax ? listLocalTaxLines(selection.localTax) : []),
     ...((selection.isSelfEmployed && table.selfEmployment?.lines) || []),
   ];
-  return [...new Map(lines.map((line) => [line.id, line])).values()];
+  const uniqueLines = [...new Map(lines.map((line) => [line.id, line])).values()];
+  if (!selection.excludesLocalTax) return uniqueLines;
+  // A local tax line stays at zero, because other lines may read it.
+  return uniqueLines.map((line) => (line.kind === 'localTax' ? { id: line.id, value: 0 } : line));
 }

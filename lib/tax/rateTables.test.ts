@@ -155,7 +155,7 @@ describe.each(listRateTables())('[$country] $year', ({ country, year }) => {
       }
       const region = table.regions.find(({ id }) => id === (input.region ?? table.defaultRegion));
       return ![...(table.netPaySteps ?? []), ...(region?.netPaySteps ?? [])].some(
-        (step) => previous.grossAnnual.lte(step.gross) && point.grossAnnual.gte(step.gross),
+        ({ gross, upTo = gross }) => previous.grossAnnual.lte(upTo) && point.grossAnnual.gte(gross),
       );
     };
     expect(listViolations(isUndeclaredFall)).toEqual([]);

@@ -66,8 +66,10 @@ const assumptionSchema = v.union([
   }),
 ]);
 
-/** A gross at which the law makes net pay fall, with the rule that causes it. */
-const netPayStepsSchema = v.array(v.strictObject({ gross: v.number(), reason: v.string() }));
+/** The law makes net pay fall at `gross`, or anywhere from `gross` to `upTo`, for `reason`. */
+const netPayStepsSchema = v.array(
+  v.strictObject({ gross: v.number(), upTo: v.optional(v.number()), reason: v.string() }),
+);
 
 const localTaxSchema = v.strictObject({
   areaId: v.string(),
@@ -86,6 +88,7 @@ export const regionSchema = v.strictObject({
   year: v.number(),
   options: v.optional(v.array(optionSchema)),
   lines: v.array(lineSchema),
+  /** An empty list marks a region that has local taxes, none of them listed. */
   localTaxes: v.optional(v.array(localTaxSchema)),
   netPaySteps: v.optional(netPayStepsSchema),
   assumptions: v.optional(v.array(assumptionSchema)),
@@ -112,6 +115,8 @@ export const rateTableFileSchema = v.strictObject({
   version: v.string(),
   /** A round, ordinary annual salary. It scales input limits and tests, and is not a statistic. */
   exampleGross: v.number(),
+  /** Shown under the gross pay field, where people could count their pay in two ways. */
+  grossHint: v.optional(assumptionSchema),
   /** Payments a year, counting a statutory or customary 13th and 14th; 12 when omitted. */
   paymentCount: v.optional(v.number()),
   /** True where withholding is cumulative, so that paychecks differ through the year. */

@@ -12,6 +12,9 @@ export function listRateTables(): RateTableId[] {
   return RATE_TABLE_INDEX.map(({ country, year }) => ({ country, year }));
 }
 
+/** The countries that have a table for any year. */
+export const RATE_TABLE_COUNTRIES = [...new Set(RATE_TABLE_INDEX.map(({ country }) => country))];
+
 /** Tests validate every file against the schema, so loading does not. */
 export function loadRateTable(country: string, year: number): RateTable | undefined {
   const cacheKey = `${country}-${year}`;

@@ -47,7 +47,8 @@ export function calculateTakeHomePay(table: RateTable, input: PayInput): TakeHom
 
   const rules = listLines(table, {
     region: findRegion(table, input.region),
-    localTax: findLocalTax(table, input),
+    localTax: input.excludesLocalTax ? undefined : findLocalTax(table, input),
+    excludesLocalTax: input.excludesLocalTax,
     isSelfEmployed: business !== undefined,
   });
   const scope = createScope({ rules, amounts, choices, defaultBrackets: table.brackets });
