@@ -7,7 +7,7 @@ import { HOUSEHOLD_TOOLS } from './entries/household';
 import { ASIAN_TOOLS } from './entries/national/asia';
 import { EUROPEAN_TOOLS } from './entries/national/europe';
 import { LATIN_AMERICAN_TOOLS } from './entries/national/latinAmerica';
-import { NORTH_AMERICAN_TOOLS } from './entries/national/northAmerica';
+import { ANGLOSPHERE_TOOLS } from './entries/national/anglosphere';
 import { PAY_TOOLS } from './entries/pay';
 import { SAVING_TOOLS } from './entries/saving';
 import { SUBSCRIBER_TOOLS } from './entries/subscriber';
@@ -22,7 +22,7 @@ export const ALL_TOOLS: readonly Tool[] = [
   ...ASIAN_TOOLS,
   ...EUROPEAN_TOOLS,
   ...LATIN_AMERICAN_TOOLS,
-  ...NORTH_AMERICAN_TOOLS,
+  ...ANGLOSPHERE_TOOLS,
   ...PAY_TOOLS,
   ...BORROWING_TOOLS,
   ...SAVING_TOOLS,

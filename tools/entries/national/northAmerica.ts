@@ -1,3 +1,0 @@
-import type { ToolEntry } from '../entry';
-
-export const NORTH_AMERICAN_TOOLS: ToolEntry[] = [];

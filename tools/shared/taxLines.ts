@@ -1,0 +1,46 @@
+/** For national tools that read single lines of their country's rate table. */
+import { ZERO, subtract, type Decimal } from '@/lib/decimal';
+import { asLiteral, asMessage, asMoney } from '@/lib/quantity';
+import { loadRateTableInForce, type RateTable, type TakeHomePay } from '@/lib/tax';
+import { choiceField, type ChoiceField, type FieldConflict } from '@/tools/framework';
+
+export function requireRateTable(country: string, date: string): RateTable {
+  const table = loadRateTableInForce(country, date);
+  if (!table) throw new RangeError(`Country "${country}" has no rate table`);
+  return table;
+}
+
+export function createTaxRegionField(table: RateTable): ChoiceField {
+  const { regions, regionLabel, defaultRegion } = table;
+  if (!regionLabel || !defaultRegion) throw new RangeError(`Table ${table.country} has no regions`);
+  return choiceField({
+    label: regionLabel,
+    options: regions.map(({ id, name }) => ({ id, label: asLiteral(name) })),
+    default: defaultRegion,
+    isSearchable: regions.length > 10,
+  });
+}
+
+/** The engine omits a line of zero. */
+export function getLineAmount(pay: TakeHomePay, lineId: string): Decimal {
+  return pay.working.find(({ id }) => id === lineId)?.amount ?? ZERO;
+}
+
+export function getLineSaving(before: TakeHomePay, after: TakeHomePay, lineId: string): Decimal {
+  return subtract(getLineAmount(before, lineId), getLineAmount(after, lineId));
+}
+
+/** A copy of `table` whose line `lineId` is `amount`, for an input that has no option. */
+export function setLineAmount(table: RateTable, lineId: string, amount: Decimal): RateTable {
+  if (!table.lines?.some(({ id }) => id === lineId)) {
+    throw new RangeError(`Table ${table.country} ${table.year} has no line "${lineId}"`);
+  }
+  const lines = table.lines.map((line) =>
+    line.id === lineId ? { ...line, value: amount.toFixed() } : line,
+  );
+  return { ...table, lines };
+}
+
+export function createLimitConflict(fieldId: string, limit: Decimal): FieldConflict {
+  return { fieldId, message: asMessage('anglosphere.common.overLimit', { limit: asMoney(limit) }) };
+}
