@@ -121,6 +121,8 @@ export const rateTableFileSchema = v.strictObject({
   paymentCount: v.optional(v.number()),
   /** True where withholding is cumulative, so that paychecks differ through the year. */
   hasCumulativeWithholding: v.optional(v.boolean()),
+  /** True where a deduction is a fixed amount for each band of pay, and so rises in jumps. */
+  hasPayBands: v.optional(v.boolean()),
   regionLabel: v.optional(messageKeySchema),
   defaultRegion: v.optional(v.string()),
   options: v.optional(v.array(optionSchema)),

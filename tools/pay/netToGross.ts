@@ -45,7 +45,7 @@ function findPay(
   let gross = roundMoney(root);
   for (let correctionCount = 0; ; correctionCount += 1) {
     const pay = calculateForGross(gross);
-    const { total } = createPayBreakdown(jurisdiction, pay, { title: '', periodCount });
+    const { total } = createPayBreakdown(jurisdiction, pay, { title: 'field.netPay', periodCount });
     const shortfall = subtract(targetNet, total.amount);
     if (shortfall.isZero() || correctionCount === MAX_CORRECTION_COUNT) return pay;
     gross = max(ZERO, add(gross, shortfall.gt(0) ? '0.01' : '-0.01'));

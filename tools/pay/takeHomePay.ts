@@ -1,4 +1,4 @@
-import { Decimal, add, subtract } from '@/lib/decimal';
+import { Decimal, add, max, multiply, subtract } from '@/lib/decimal';
 import { asMessage, asMoney } from '@/lib/quantity';
 import type { RateTable } from '@/lib/tax';
 import { calculatePay, sumTaxes } from '@/tools/shared/jurisdiction';
@@ -18,9 +18,15 @@ import {
 } from '@/tools/shared/payFields';
 import { definePayTool } from '@/tools/shared/payTool';
 
-/** 100 for an example salary of five digits: large enough that statutory rounding barely shows. */
-function getMarginalStep({ exampleGross }: RateTable): Decimal {
-  return new Decimal(1).shiftedBy(Math.floor(Math.log10(exampleGross)) - 2);
+const BANDED_STEP_SHARE = '0.2';
+
+/**
+ * The rise over which the marginal rate is measured: 100 for an example salary of five digits, so
+ * that statutory rounding barely shows, or a rise that spans several bands where pay is banded.
+ */
+function getMarginalStep({ exampleGross, hasPayBands }: RateTable, grossAnnual: Decimal): Decimal {
+  const step = new Decimal(1).shiftedBy(Math.floor(Math.log10(exampleGross)) - 2);
+  return hasPayBands ? max(step, multiply(grossAnnual, BANDED_STEP_SHARE).precision(2)) : step;
 }
 
 export default definePayTool({
@@ -35,7 +41,7 @@ export default definePayTool({
   calculateResult(inputs, jurisdiction) {
     const grossAnnual = toAnnualPay(inputs);
     const pay = calculatePay(jurisdiction, grossAnnual);
-    const step = getMarginalStep(jurisdiction.table);
+    const step = getMarginalStep(jurisdiction.table, grossAnnual);
     const nextPay = calculatePay(jurisdiction, add(grossAnnual, step));
     const marginalTax = subtract(sumTaxes(nextPay), sumTaxes(pay));
     const paycheck = createPayBreakdown(jurisdiction, pay, {
