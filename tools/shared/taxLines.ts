@@ -1,7 +1,13 @@
 /** For national tools that read single lines of their country's rate table. */
 import { ZERO, subtract, type Decimal } from '@/lib/decimal';
 import { asLiteral, asMessage, asMoney } from '@/lib/quantity';
-import { loadRateTableInForce, type RateTable, type TakeHomePay } from '@/lib/tax';
+import {
+  calculateTakeHomePay,
+  loadRateTableInForce,
+  type PayInput,
+  type RateTable,
+  type TakeHomePay,
+} from '@/lib/tax';
 import { choiceField, type ChoiceField, type FieldConflict } from '@/tools/framework';
 
 export function requireRateTable(country: string, date: string): RateTable {
@@ -30,15 +36,27 @@ export function getLineSaving(before: TakeHomePay, after: TakeHomePay, lineId: s
   return subtract(getLineAmount(before, lineId), getLineAmount(after, lineId));
 }
 
-/** A copy of `table` whose line `lineId` is `amount`, for an input that has no option. */
-export function setLineAmount(table: RateTable, lineId: string, amount: Decimal): RateTable {
+/** Calculates with line `lineId` fixed at `amount`, for an input that the table has no option for. */
+export function calculatePayWithLine(
+  table: RateTable,
+  input: PayInput,
+  { lineId, amount }: { lineId: string; amount: Decimal },
+): TakeHomePay {
   if (!table.lines?.some(({ id }) => id === lineId)) {
     throw new RangeError(`Table ${table.country} ${table.year} has no line "${lineId}"`);
   }
-  const lines = table.lines.map((line) =>
-    line.id === lineId ? { ...line, value: amount.toFixed() } : line,
+  // An option takes precedence over a line with the same id.
+  const option = {
+    id: lineId,
+    type: 'amount' as const,
+    label: 'field.amount',
+    default: 0,
+    max: Infinity,
+  };
+  return calculateTakeHomePay(
+    { ...table, options: [...(table.options ?? []), option] },
+    { ...input, options: { ...input.options, [lineId]: amount } },
   );
-  return { ...table, lines };
 }
 
 export function createLimitConflict(fieldId: string, limit: Decimal): FieldConflict {

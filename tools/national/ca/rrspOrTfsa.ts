@@ -1,14 +1,13 @@
 import data from '@/data/national/ca/rrspOrTfsa.json';
 import { ZERO, add, divide, min, multiply, subtract, type Decimal } from '@/lib/decimal';
 import { asLiteral, asMessage, asMoney, asYear } from '@/lib/quantity';
-import { calculateTakeHomePay } from '@/lib/tax';
 import { defineTool, integerField, moneyField, type NoticeBlock } from '@/tools/framework';
 import { compareAccounts } from '@/tools/shared/accountComparison';
 import {
+  calculatePayWithLine,
   createLimitConflict,
   createTaxRegionField,
   requireRateTable,
-  setLineAmount,
 } from '@/tools/shared/taxLines';
 import { createReturnField } from '@/tools/shared/workplacePension';
 
@@ -56,10 +55,11 @@ export default defineTool({
     const table = requireRateTable('CA', today);
     // CPP and EI follow employment pay alone, whatever is deducted from income or added to it.
     const getIncomeTax = (employmentPay: Decimal, income: Decimal): Decimal =>
-      calculateTakeHomePay(setLineAmount(table, 'earnedIncome', income), {
-        grossAnnual: employmentPay,
-        region,
-      }).incomeTax;
+      calculatePayWithLine(
+        table,
+        { grossAnnual: employmentPay, region },
+        { lineId: 'earnedIncome', amount: income },
+      ).incomeTax;
     const taxSaved = subtract(
       getIncomeTax(salary, salary),
       getIncomeTax(salary, subtract(salary, contribution)),

@@ -54,7 +54,10 @@ export default defineTool({
     const openingBalance = roundMoney(compound(balance, rate, age - currentAge));
     const distributions = projectDistributions(openingBalance, age, rate);
     const isDue = age === currentAge;
-    const deadline = age === startingAge ? `${year + 1}-04-01` : `${year}-12-31`;
+    const deadline =
+      age === startingAge
+        ? `${year + 1}-${data.deadlines.firstInFollowingYear}`
+        : `${year}-${data.deadlines.later}`;
 
     return {
       headline: {

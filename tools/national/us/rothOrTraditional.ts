@@ -1,14 +1,13 @@
 import data from '@/data/national/us/retirementPlans.json';
-import { add, fromPercent, min, subtract, type Decimal } from '@/lib/decimal';
+import { ZERO, fromPercent, min, subtract, type Decimal } from '@/lib/decimal';
 import { asLiteral, asMessage, asMoney } from '@/lib/quantity';
-import { calculateTakeHomePay, type RateTable } from '@/lib/tax';
 import { defineTool, moneyField, percentField } from '@/tools/framework';
 import { compareAccounts } from '@/tools/shared/accountComparison';
 import {
+  calculatePayWithLine,
   createLimitConflict,
   createTaxRegionField,
   requireRateTable,
-  setLineAmount,
 } from '@/tools/shared/taxLines';
 import {
   RETIREMENT_AGE_CONFLICT,
@@ -49,17 +48,16 @@ export default defineTool({
     if (contribution.gt(limit)) return createLimitConflict('contribution', limit);
 
     const table = requireRateTable('US', today);
-    const getTax = (rateTable: RateTable): Decimal => {
-      const pay = calculateTakeHomePay(rateTable, { grossAnnual: salary, filingStatus, region });
-      return add(pay.incomeTax, pay.localTax);
-    };
+    const getTax = (amount: Decimal): Decimal =>
+      calculatePayWithLine(
+        table,
+        { grossAnnual: salary, filingStatus, region },
+        { lineId: 'retirementPlan', amount },
+      ).incomeTax;
     return compareAccounts({
       names: ['anglosphere.rothOrTraditional.traditional', asLiteral('Roth')],
       contribution,
-      taxSaved: subtract(
-        getTax(table),
-        getTax(setLineAmount(table, 'retirementPlan', contribution)),
-      ),
+      taxSaved: subtract(getTax(ZERO), getTax(contribution)),
       withdrawalTaxRate: fromPercent(inputs.retirementTaxRate),
       yearlyReturnPercent: inputs.yearlyReturn,
       yearCount: subtract(retirementAge, currentAge),
