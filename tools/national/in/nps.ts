@@ -1,0 +1,112 @@
+import data from '@/data/national/in/nps.json';
+import { fromPercent, min, multiply, subtract, toDecimal } from '@/lib/decimal';
+import { compound, getMonthlyRate } from '@/lib/finance/compounding';
+import { projectSavings } from '@/lib/finance/savings';
+import { asMessage, asMoney } from '@/lib/quantity';
+import { defineTool, integerField, moneyField, percentField } from '@/tools/framework';
+import { getPercentAmount } from '@/tools/shared/percentOrAmount';
+import { summarizeAccount } from './accountBlocks';
+
+export default defineTool({
+  getFields: () => ({
+    deposit: moneyField({
+      label: 'field.monthlyDeposit',
+      min: String(data.minContribution),
+      max: '10000000',
+      example: '5000',
+    }),
+    age: integerField({
+      label: 'field.currentAge',
+      min: String(data.minEntryAge),
+      max: String(data.maxEntryAge),
+      example: '30',
+      isHalfWidth: true,
+    }),
+    retirementAge: integerField({
+      label: 'field.retirementAge',
+      min: String(data.normalExitAge),
+      max: String(data.maxExitAge),
+      default: String(data.normalExitAge),
+      isHalfWidth: true,
+    }),
+    yearlyReturn: percentField({
+      label: 'field.yearlyReturn',
+      max: '20',
+      default: '9',
+      presets: ['7', '9', '11'],
+    }),
+    annuityPercent: percentField({
+      label: 'asia.nps.annuityShare',
+      min: String(data.minAnnuityPercent),
+      // The share that leaves the whole lump sum tax-free.
+      default: String(100 - data.taxFreeLumpSumPercent),
+      presets: [String(data.minAnnuityPercent), '40', '60', '100'],
+    }),
+    annuityRate: percentField({ label: 'asia.nps.annuityRate', max: '15', default: '6' }),
+    balance: moneyField({ label: 'field.currentBalance', isOptional: true, isAdvanced: true }),
+    depositRise: percentField({
+      label: 'asia.nps.depositRise',
+      max: '30',
+      isOptional: true,
+      isAdvanced: true,
+    }),
+  }),
+
+  calculateResult(inputs) {
+    if (inputs.retirementAge.lte(inputs.age)) {
+      return { fieldId: 'retirementAge', message: 'asia.field.retirementAgeTooLow' };
+    }
+    const yearCount = subtract(inputs.retirementAge, inputs.age).toNumber();
+    const depositsByYear = Array.from({ length: yearCount }, (_, yearIndex) =>
+      compound(inputs.deposit, fromPercent(inputs.depositRise), yearIndex),
+    );
+    const monthlyPoints = projectSavings({
+      openingBalance: inputs.balance,
+      rate: getMonthlyRate(inputs.yearlyReturn),
+      periodCount: yearCount * 12,
+      getDeposit: (month) => depositsByYear[Math.floor((month - 1) / 12)] ?? inputs.deposit,
+      depositsAtStart: true,
+    });
+    const { balance, figures, blocks } = summarizeAccount(
+      monthlyPoints.filter((_, month) => month % 12 === 0),
+      'result.growth',
+    );
+    const annuity = getPercentAmount(balance, inputs.annuityPercent);
+    const lumpSum = subtract(balance, annuity);
+    const taxFree = min(lumpSum, getPercentAmount(balance, toDecimal(data.taxFreeLumpSumPercent)));
+    const pension = multiply(annuity, getMonthlyRate(inputs.annuityRate));
+
+    return {
+      headline: {
+        label: 'asia.nps.monthlyPension',
+        value: asMoney(pension),
+        caption: asMessage('asia.nps.lumpSumCaption', { amount: asMoney(lumpSum) }),
+        figures,
+      },
+      blocks: [
+        balance.lte(data.fullWithdrawalLimit) && {
+          type: 'notice',
+          tone: 'info',
+          text: asMessage('asia.nps.fullWithdrawal', {
+            limit: asMoney(data.fullWithdrawalLimit, { decimals: 0 }),
+          }),
+        },
+        {
+          type: 'breakdown',
+          title: 'result.whereItGoes',
+          rows: [
+            { label: 'asia.nps.taxFreeLumpSum', amount: taxFree },
+            { label: 'asia.nps.taxableLumpSum', amount: subtract(lumpSum, taxFree) },
+            { label: 'asia.nps.annuity', amount: annuity },
+          ],
+          total: { label: 'asia.result.fundAtRetirement', amount: balance },
+        },
+        ...blocks,
+      ],
+    };
+  },
+
+  assumptions: ['asia.nps.coverage', 'assumption.constantReturn', 'asia.nps.compounding'],
+  sources: [],
+  getDataSet: () => data,
+});
