@@ -1,3 +1,54 @@
 import type { ToolEntry } from './entry';
 
-export const HOUSEHOLD_TOOLS: ToolEntry[] = [];
+export const HOUSEHOLD_TOOLS: ToolEntry[] = [
+  {
+    id: 'freelance-rate',
+    group: 'planning',
+    category: 'household',
+    textKey: 'planning.freelanceRate',
+    icon: 'laptop-outline',
+    accent: 'indigo',
+    relatedIds: ['break-even', 'budget'],
+    load: () => require('@/tools/planning/freelanceRate').default,
+  },
+  {
+    id: 'recurring-costs',
+    group: 'planning',
+    category: 'household',
+    textKey: 'planning.recurringCosts',
+    icon: 'repeat-outline',
+    accent: 'rose',
+    relatedIds: ['budget', 'electricity-cost'],
+    load: () => require('@/tools/planning/recurringCosts').default,
+  },
+  {
+    id: 'electricity-cost',
+    group: 'planning',
+    category: 'household',
+    textKey: 'planning.electricityCost',
+    icon: 'flash-outline',
+    accent: 'orange',
+    relatedIds: ['recurring-costs', 'budget'],
+    load: () => require('@/tools/planning/electricityCost').default,
+  },
+  {
+    id: 'settle-up',
+    group: 'planning',
+    category: 'household',
+    textKey: 'planning.settleUp',
+    icon: 'people-outline',
+    accent: 'teal',
+    relatedIds: ['tip', 'fuel'],
+    load: () => require('@/tools/planning/settleUp').default,
+  },
+  {
+    id: 'life-cover',
+    group: 'planning',
+    category: 'household',
+    textKey: 'planning.lifeCover',
+    icon: 'shield-checkmark-outline',
+    accent: 'blue',
+    relatedIds: ['net-worth', 'emergency-fund'],
+    load: () => require('@/tools/planning/lifeCover').default,
+  },
+];
