@@ -1,4 +1,4 @@
-import { calculate, getFigure } from '@/test-support/tools';
+import { calculate, findBlock, getFigure, toDisplayedNumber } from '@/test-support/tools';
 import combinedMortgage from './combinedMortgage';
 
 // Expected values come from the loan formulas, with each part rounded to the fen.
@@ -40,4 +40,9 @@ test('an entered fund rate replaces the national rate', () => {
       'result.monthlyPayment',
     ),
   ).toEqual('5091.67');
+});
+
+test('the schedule adds both loans', () => {
+  const [firstRow] = findBlock(calculateWith(), 'schedule').views[1].listRows();
+  expect(firstRow.map(toDisplayedNumber)).toEqual(['1', '3511.06', '4783.33', '1996488.94']);
 });

@@ -1,5 +1,5 @@
 import data from '@/data/national/cn/combinedMortgage.json';
-import { ZERO, add, subtract, sum, toDecimal, type Decimal } from '@/lib/decimal';
+import { add, subtract, sum, toDecimal, type Decimal } from '@/lib/decimal';
 import { amortizeLoan, type Amortization, type Instalment } from '@/lib/finance/amortization';
 import { getMonthlyRate } from '@/lib/finance/compounding';
 import { amortizeEqualPrincipal } from '@/lib/finance/equalPrincipal';
@@ -20,15 +20,15 @@ function getFundPercent(isFirstHome: boolean, termYears: Decimal): Decimal {
   return toDecimal(termYears.lte(data.shortTermMaxYears) ? percents.shortTerm : percents.longTerm);
 }
 
-function combineInstalments(loans: readonly Amortization[]): Instalment[] {
-  const length = Math.max(...loans.map(({ instalments }) => instalments.length));
-  return Array.from({ length }, (_, index) => {
-    const sumPart = (part: keyof Instalment): Decimal =>
-      sum(loans.map(({ instalments }) => instalments[index]?.[part] ?? ZERO));
+function combineInstalments(fund: Instalment[], bank: Instalment[]): Instalment[] {
+  const [longer, shorter] = fund.length >= bank.length ? [fund, bank] : [bank, fund];
+  return longer.map((instalment, index) => {
+    const other = shorter[index];
+    if (!other) return instalment;
     return {
-      interest: sumPart('interest'),
-      principal: sumPart('principal'),
-      balance: sumPart('balance'),
+      interest: add(instalment.interest, other.interest),
+      principal: add(instalment.principal, other.principal),
+      balance: add(instalment.balance, other.balance),
     };
   });
 }
@@ -123,7 +123,7 @@ export default defineTool({
           ],
           formatX: formatElapsedMonths,
         },
-        createLoanSchedule(combineInstalments([fund, bank])),
+        createLoanSchedule(combineInstalments(fund.instalments, bank.instalments)),
       ],
     };
   },

@@ -14,8 +14,8 @@ export function createDeductionFields(
   const { options = [] } = requireRateTable('IN', today);
   const createField = (id: DeductionId, example?: string): NumberField => {
     const option = options.find((candidate) => candidate.id === id);
-    if (option?.type !== 'amount' || option.max === undefined) {
-      throw new RangeError(`Table IN has no amount option "${id}" with a maximum`);
+    if (option?.type !== 'amount' || !option.label || !option.max) {
+      throw new RangeError(`Table IN has no amount option "${id}" with a label and a max`);
     }
     return moneyField({
       label: option.label,
