@@ -1,7 +1,7 @@
 import data from '@/data/national/in/nps.json';
 import { fromPercent, min, multiply, subtract, toDecimal } from '@/lib/decimal';
-import { compound, getMonthlyRate } from '@/lib/finance/compounding';
-import { projectSavings } from '@/lib/finance/savings';
+import { getMonthlyRate } from '@/lib/finance/compounding';
+import { createRisingAmount, projectByYear } from '@/lib/finance/yearlySavings';
 import { asMessage, asMoney } from '@/lib/quantity';
 import { defineTool, integerField, moneyField, percentField } from '@/tools/framework';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
@@ -57,20 +57,14 @@ export default defineTool({
       return { fieldId: 'retirementAge', message: 'asia.field.retirementAgeTooLow' };
     }
     const yearCount = subtract(inputs.retirementAge, inputs.age).toNumber();
-    const depositsByYear = Array.from({ length: yearCount }, (_, yearIndex) =>
-      compound(inputs.deposit, fromPercent(inputs.depositRise), yearIndex),
-    );
-    const monthlyPoints = projectSavings({
+    const { points } = projectByYear({
       openingBalance: inputs.balance,
-      rate: getMonthlyRate(inputs.yearlyReturn),
-      periodCount: yearCount * 12,
-      getDeposit: (month) => depositsByYear[Math.floor((month - 1) / 12)] ?? inputs.deposit,
+      monthlyRate: getMonthlyRate(inputs.yearlyReturn),
+      monthCount: yearCount * 12,
+      getDeposit: createRisingAmount(inputs.deposit, fromPercent(inputs.depositRise)),
       depositsAtStart: true,
     });
-    const { balance, figures, blocks } = summarizeAccount(
-      monthlyPoints.filter((_, month) => month % 12 === 0),
-      'result.growth',
-    );
+    const { balance, figures, blocks } = summarizeAccount(points, 'result.growth');
     const annuity = getPercentAmount(balance, inputs.annuityPercent);
     const lumpSum = subtract(balance, annuity);
     const taxFree = min(lumpSum, getPercentAmount(balance, toDecimal(data.taxFreeLumpSumPercent)));
