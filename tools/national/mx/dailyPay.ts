@@ -1,0 +1,31 @@
+import rules from '@/data/national/mx/aguinaldo.json';
+import { min, multiply, type Decimal, type DecimalValue } from '@/lib/decimal';
+import { integerField, toggleField } from '@/tools/framework';
+import { prorate } from '@/tools/shared/payslip';
+
+export const BONUS_DAYS_FIELD = integerField({
+  label: 'latinAmerica.mxAguinaldo.bonusDays',
+  min: String(rules.minBonusDays),
+  max: '180',
+  default: String(rules.minBonusDays),
+});
+
+export const BORDER_ZONE_FIELD = toggleField({
+  label: 'taxAmericas.option.borderZone',
+  default: false,
+  isAdvanced: true,
+});
+
+/** The part of `daysPerYear` days of pay that `daysWorked` earns. A leap day adds nothing. */
+export function prorateYearlyDays(
+  monthlySalary: Decimal,
+  daysPerYear: DecimalValue,
+  daysWorked: DecimalValue,
+): Decimal {
+  const { daysInMonth, daysInYear } = rules;
+  return prorate(
+    multiply(monthlySalary, daysPerYear),
+    min(daysWorked, daysInYear),
+    daysInMonth * daysInYear,
+  );
+}
