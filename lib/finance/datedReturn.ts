@@ -31,7 +31,7 @@ const TOLERANCE = '1e-12';
 function toSteps(flows: readonly CashFlow[]): Step[] {
   const sortedFlows = flows
     .filter(({ amount }) => !amount.isZero())
-    .sort((left, right) => countDays(right.date, left.date));
+    .sort((left, right) => left.date.localeCompare(right.date));
   return sortedFlows.map(({ date, amount }, index) => ({
     daysSincePrevious: countDays(sortedFlows[index - 1]?.date ?? date, date),
     amount,
@@ -40,10 +40,15 @@ function toSteps(flows: readonly CashFlow[]): Step[] {
 
 /** The net future value as a share of the gross, so that TOLERANCE suits any size of amount. */
 function getRelativeError(steps: readonly Step[], dailyRate: Decimal): Decimal {
+  // Regular payments repeat a few intervals, and a power is the costly step.
+  const growthFactorsByDays: Record<number, Decimal> = {};
   let net = ZERO;
   let gross = ZERO;
   for (const { daysSincePrevious, amount } of steps) {
-    const growthFactor = getGrowthFactor(dailyRate, daysSincePrevious);
+    const growthFactor = (growthFactorsByDays[daysSincePrevious] ??= getGrowthFactor(
+      dailyRate,
+      daysSincePrevious,
+    ));
     net = add(multiply(net, growthFactor), amount);
     gross = add(multiply(gross, growthFactor), amount.abs());
   }
@@ -52,6 +57,7 @@ function getRelativeError(steps: readonly Step[], dailyRate: Decimal): Decimal {
 
 /** Undefined when no rate is found. At least one of `flows` must be paid in. */
 export function findDatedReturn(flows: readonly CashFlow[]): DatedReturn | undefined {
+  if (new Set(flows.map(({ date }) => date)).size === 1) return undefined;
   const isTotalLoss = flows.every(({ amount }) => amount.gte(0));
   if (isTotalLoss) return { yearlyRate: ONE.negated(), hasOtherSolutions: false };
 

@@ -1,12 +1,13 @@
 /** What the fixed and recurring deposit tools share. */
+import { addMonths } from '@/lib/dates/calendar';
 import { ONE, add, divide, fromPercent, subtract, toPercent, type Decimal } from '@/lib/decimal';
 import { getGrowthFactor } from '@/lib/finance/compounding';
 import { asDate, asMessage, asMoney, asPercent, type Displayable } from '@/lib/quantity';
-import { addMonths } from '@/lib/dates/calendar';
 import type { Source } from '@/lib/source';
 import { percentField, type BreakdownBlock, type Figure } from '@/tools/framework';
 import { COMPOUNDING_COUNTS, type Compounding } from './growth';
 import { getPercentAmount } from './percentOrAmount';
+import { createNetBreakdown } from './totalledBreakdowns';
 
 export const INTEREST_TAX_FIELD = percentField({
   label: 'planning.deposit.taxRate',
@@ -42,22 +43,14 @@ export function createAfterTaxBlock(
   interest: Decimal,
   taxPercent: Decimal,
 ): BreakdownBlock {
-  const total = add(paidIn, interest);
-  const tax = getPercentAmount(interest, taxPercent);
-  return {
-    type: 'breakdown',
-    title: 'result.afterTax',
-    start: { label: 'result.beforeTax', amount: total },
-    rows: [
-      {
-        label: 'result.tax',
-        detail: asMessage('result.rateOnAmount', {
-          rate: asPercent(taxPercent),
-          amount: asMoney(interest),
-        }),
-        amount: tax,
-      },
-    ],
-    total: { label: 'result.youReceive', amount: subtract(total, tax) },
-  };
+  return createNetBreakdown({ label: 'result.beforeTax', amount: add(paidIn, interest) }, [
+    {
+      label: 'result.tax',
+      detail: asMessage('result.rateOnAmount', {
+        rate: asPercent(taxPercent),
+        amount: asMoney(interest),
+      }),
+      amount: getPercentAmount(interest, taxPercent),
+    },
+  ]);
 }
