@@ -1,6 +1,7 @@
 /** An expression being edited. The cursor counts atoms, so regrouping digits never moves it. */
 import type { Decimal } from '@/lib/decimal';
 import {
+  ANSWER,
   isDigitAtom,
   isNumeralAtom,
   isOperandEnd,
@@ -9,7 +10,15 @@ import {
   splitAtoms,
   toValueAtoms,
 } from '@/lib/expression/atoms';
-import { MAX_EXPRESSION_LENGTH, evaluateCanonical, type Evaluation } from '@/lib/expression';
+import {
+  MAX_EXPRESSION_LENGTH,
+  evaluateCanonical,
+  type Evaluation,
+  type InputErrorCode,
+} from '@/lib/expression';
+import { tokenize } from '@/lib/expression/tokenizer';
+import type { Token } from '@/lib/expression/tokens';
+import type { Locale } from '@/lib/locale';
 
 export interface Draft {
   atoms: readonly string[];
@@ -111,4 +120,20 @@ export function previewDraft({ atoms }: Draft, answer?: Decimal): Decimal | unde
   const end = atoms.findLastIndex(isOperandEnd) + 1;
   if (end === 0) return undefined;
   return evaluateDraft({ atoms: atoms.slice(0, end), cursor: end }, answer).value;
+}
+
+/** Text that holds anything but numbers, operators and known words is refused whole. */
+export function readPastedText(
+  text: string,
+  locale: Locale,
+): { atoms: string[]; error?: InputErrorCode } {
+  if (text.length > MAX_EXPRESSION_LENGTH) return { atoms: [], error: 'tooLong' };
+  const tokens = tokenize(text, locale);
+  if (tokens.some(({ type }) => type === 'ambiguousNumber'))
+    return { atoms: [], error: 'ambiguousNumber' };
+  const isUnreadable = ({ type, text: word }: Token): boolean =>
+    type === 'unknown' || (type === 'name' && word !== ANSWER);
+  if (tokens.length === 0 || tokens.some(isUnreadable))
+    return { atoms: [], error: 'unreadablePaste' };
+  return { atoms: splitAtoms(text, locale) };
 }

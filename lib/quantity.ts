@@ -1,5 +1,5 @@
 /** Values and messages that logic returns and screens format in the user's locale. */
-import { toDecimal, type Decimal, type DecimalValue } from '@/lib/decimal';
+import { round, toDecimal, type Decimal, type DecimalValue } from '@/lib/decimal';
 
 export type DateStyle = 'day' | 'month' | 'year' | 'weekday' | 'numeric';
 
@@ -74,4 +74,19 @@ export function getNumericValue(displayable: Displayable | undefined): Decimal |
   }
   if (displayable.type === 'duration') return toDecimal(displayable.monthCount);
   return typeof displayable.value === 'string' ? undefined : displayable.value;
+}
+
+/** `getNumericValue`, rounded to the places that money, a percent or a fixed number shows. */
+export function getShownValue(displayable: Displayable | undefined): Decimal | undefined {
+  if (displayable === undefined || typeof displayable === 'string') return undefined;
+  if ('key' in displayable)
+    return getShownValue(displayable.params?.value ?? displayable.params?.count);
+  if (displayable.type === 'money' || displayable.type === 'percent') {
+    return round(displayable.value, displayable.decimals ?? 2);
+  }
+  if (displayable.type === 'number' && displayable.decimals !== undefined) {
+    return round(displayable.value, displayable.decimals);
+  }
+  // Months are not what a duration shows, so it has no value to pass on.
+  return displayable.type === 'number' ? displayable.value : undefined;
 }

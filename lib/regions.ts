@@ -1,4 +1,5 @@
 import currencies from '@/data/cldr/currencies.json';
+import firstWeekdays from '@/data/cldr/first-weekdays.json';
 
 const currencyByRegion: Record<string, string> = currencies.currencyByRegion;
 const symbols: Record<string, { local: string; foreign: string }> = currencies.symbols;
@@ -14,4 +15,12 @@ export function getRegionCurrency(region: string): string {
 export function getCurrencySymbol(currency: string, region: string): string {
   const kind = getRegionCurrency(region) === currency ? 'local' : 'foreign';
   return symbols[currency]?.[kind] ?? currency;
+}
+
+const WEEKDAY_IDS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+
+/** 0 is Sunday. */
+export function getFirstWeekday(region: string): number {
+  const firstWeekdayByRegion: Record<string, string> = firstWeekdays;
+  return WEEKDAY_IDS.indexOf(firstWeekdayByRegion[region] ?? 'mon');
 }

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { LANGUAGE_CODES } from '@/constants/languages';
 import { buildNames } from './cldr/names';
 import { buildNumberFormats } from './cldr/numberFormats';
-import { readLocale, readRegionCurrencies } from './cldr/source';
+import { readLocale, readRegionCurrencies, readSupplemental } from './cldr/source';
 
 function writeJson(name: string, content: object): void {
   writeFileSync(`data/cldr/${name}.json`, `${JSON.stringify(content, null, 1)}\n`);
@@ -21,6 +21,7 @@ const symbols = currencies.map((code) => {
 });
 
 writeJson('currencies', { currencyByRegion, symbols: Object.fromEntries(symbols) });
+writeJson('first-weekdays', readSupplemental('weekData').firstDay);
 writeJson('number-formats', buildNumberFormats(regions));
 for (const language of LANGUAGE_CODES) {
   writeJson(`names/${language}`, buildNames(language, regions, currencies));

@@ -1,0 +1,11 @@
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('expo-clipboard', () => ({
+  getStringAsync: jest.fn(async () => ''),
+  setStringAsync: jest.fn(async () => true),
+}));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
+
+// expo-router/testing-library registers the Reanimated mock, which breaks the bottom sheet.
+require('expo-router/testing-library');
+jest.dontMock('react-native-reanimated');
+require('react-native-reanimated').setUpTests();

@@ -10,11 +10,12 @@ export interface CalendarNames {
   months: string[];
   /** Sunday first. */
   weekdays: string[];
+  narrowWeekdays: string[];
   patterns: DatePatterns;
   patternsByRegion: Record<string, DatePatterns>;
 }
 
-export function getDatePatterns(names: CalendarNames, locale: Locale): DatePatterns {
+function getDatePatterns(names: CalendarNames, locale: Locale): DatePatterns {
   return names.patternsByRegion[locale.region] ?? names.patterns;
 }
 

@@ -4,7 +4,7 @@ import { MAX_EXPRESSION_LENGTH } from './evaluate';
 import { MAX_BRACKET_DEPTH } from './parser';
 
 /** `noAnswer`: the expression uses `ans` and no result precedes it. */
-export type InputErrorCode = ExpressionErrorCode | 'noAnswer';
+export type InputErrorCode = ExpressionErrorCode | 'noAnswer' | 'unreadablePaste';
 
 export function getErrorMessage(code: InputErrorCode): Message {
   return asMessage(`expression.error.${code}`, {

@@ -32,6 +32,8 @@ const KEYWORDS_BY_ROLE = {
 /** The first spelling in each list is the one displayed. */
 type WordList = Partial<Record<keyof typeof KEYWORDS_BY_ROLE, string[]>> & {
   magnitudes?: Record<string, string[]>;
+  /** A canonical percent phrase in the language's word order. */
+  example?: string;
 };
 
 const wordLists: Record<string, WordList> = wordsByLocale;
@@ -55,7 +57,7 @@ function buildLexicon(listIds: string[]): Lexicon {
     if (isSpelledOut && words[0]) displayWords.set(keyword.text, words[0]);
   };
   for (const listId of listIds) {
-    const { magnitudes = {}, ...wordsByRole } = wordLists[listId] ?? {};
+    const { magnitudes = {}, example, ...wordsByRole } = wordLists[listId] ?? {};
     for (const [role, words] of Object.entries(wordsByRole)) {
       addWords(words, KEYWORDS_BY_ROLE[role as keyof typeof KEYWORDS_BY_ROLE]);
     }

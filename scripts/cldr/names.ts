@@ -23,6 +23,7 @@ function buildCalendarNames(language: string, regions: string[]): CalendarNames 
     shortMonths: Object.values(months.format.abbreviated),
     months: Object.values(months['stand-alone'].wide),
     weekdays: Object.values(days['stand-alone'].wide),
+    narrowWeekdays: Object.values(days['stand-alone'].narrow),
     patterns,
     patternsByRegion: Object.fromEntries(regionalPatterns),
   };

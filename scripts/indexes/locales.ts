@@ -10,6 +10,6 @@ function renderLanguage(language: string): string {
 }
 
 export function renderLocaleIndex(): string {
-  const type = 'Record<string, () => Record<string, object>>';
-  return `export const TRANSLATION_LOADERS: ${type} = {\n${LANGUAGE_CODES.map(renderLanguage).join('')}};\n`;
+  const type = 'Record<Language, () => Record<string, object>>';
+  return `import type { Language } from '@/constants/languages';\n\nexport const TRANSLATION_LOADERS: ${type} = {\n${LANGUAGE_CODES.map(renderLanguage).join('')}};\n`;
 }

@@ -20,6 +20,8 @@ export interface ToolEntry {
   accent: AccentId;
   /** The only country in which the tool is offered. */
   country?: string;
+  /** True when browsing `country`'s tools is not enough, and the user's region must be it. */
+  isForResidentsOnly?: boolean;
   /** True when the tool calculates with the country's rate table. */
   usesRateTable?: boolean;
   relatedIds?: readonly string[];

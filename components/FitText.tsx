@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { View, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
+import { LANGUAGES, type Script } from '@/constants/languages';
+import {
+  MIN_FONT_SIZE,
+  SCRIPT_METRICS,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '@/constants/typography';
+import { useLocalization } from '@/context/locale';
+import { Text, type TextProps } from './Text';
+
+interface FitTextProps extends Omit<TextProps, 'children' | 'fontSize' | 'style'> {
+  children: string;
+  variant: TextVariant;
+  maxFontSize?: number;
+  /** Below this size the text wraps instead of shrinking. */
+  minFontSize?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+const NARROW_CHARACTER = /[\s.,'’:()/|-]/;
+const WIDE_CHARACTER = /[%MWmw\u3000-\u9fff]/;
+
+/** An upper estimate in em. Measuring the text itself would cost a second layout per key press. */
+export function estimateTextWidth(text: string, script: Script): number {
+  let width = 0;
+  for (const character of text) {
+    if (NARROW_CHARACTER.test(character)) width += 0.34;
+    else if (WIDE_CHARACTER.test(character)) width += 1;
+    else width += SCRIPT_METRICS[character > '\u08ff' ? script : 'latin'].digitWidth;
+  }
+  return width;
+}
+
+/** A figure that shrinks to the width of its container, and is never cut. */
+export function FitText({
+  children,
+  variant,
+  maxFontSize,
+  minFontSize = MIN_FONT_SIZE,
+  style,
+  ...props
+}: FitTextProps): ReactNode {
+  const { locale } = useLocalization();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const largestSize = maxFontSize ?? TEXT_VARIANTS[variant].fontSize * fontScale;
+  const fittedSize =
+    width / estimateTextWidth(children, LANGUAGES[props.language ?? locale.language].script);
+  const fontSize = Math.floor(
+    Math.max(minFontSize, Math.min(largestSize, fittedSize || largestSize)),
+  );
+  return (
+    <View style={style} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <Text {...props} variant={variant} fontSize={fontSize} allowFontScaling={false}>
+        {children}
+      </Text>
+    </View>
+  );
+}

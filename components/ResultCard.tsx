@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADII, SPACING } from '@/constants/tokens';
+import { createStyles } from '@/context/theme';
+import { GradientCard } from './Card';
+import { FitText } from './FitText';
+import { Text } from './Text';
+
+export interface ResultCardProps {
+  label: string;
+  value: string;
+  captions?: readonly string[];
+  figures?: readonly { label: string; value: string }[];
+}
+
+export const PINNED_RESULT_HEIGHT = 56;
+
+/** A value that is a sentence wraps from this size instead of shrinking further. */
+const MIN_VALUE_FONT_SIZE = 24;
+
+export function ResultCard({
+  label,
+  value,
+  captions = [],
+  figures = [],
+}: ResultCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <GradientCard style={styles.card}>
+      <Text variant="label" color="onFill">
+        {label}
+      </Text>
+      <FitText
+        testID="headline"
+        variant="headline"
+        color="onFill"
+        minFontSize={value.includes(' ') ? MIN_VALUE_FONT_SIZE : undefined}
+      >
+        {value}
+      </FitText>
+      {captions.map((caption) => (
+        <Text key={caption} variant="control" color="onFill">
+          {caption}
+        </Text>
+      ))}
+      {figures.length > 0 && (
+        <View style={styles.figures}>
+          {figures.map((figure) => (
+            <View key={figure.label} style={styles.figure}>
+              <FitText variant="heading" color="onFill">
+                {figure.value}
+              </FitText>
+              <Text variant="small" color="onFill">
+                {figure.label}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </GradientCard>
+  );
+}
+
+/** The result card on one line. Without `value`, `label` says what is missing. */
+export function PinnedResult({ label, value }: { label: string; value?: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <GradientCard style={styles.pinned}>
+      <Text
+        variant={value === undefined ? 'control' : 'label'}
+        color="onFill"
+        maxFontSizeMultiplier={1.3}
+        style={styles.pinnedLabel}
+      >
+        {label}
+      </Text>
+      {value !== undefined && (
+        <FitText
+          variant="figure"
+          maxFontSize={26}
+          color="onFill"
+          align="right"
+          style={styles.pinnedValue}
+        >
+          {value}
+        </FitText>
+      )}
+    </GradientCard>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { gap: 2, padding: SPACING.lg + 2 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm + 2 },
+  figure: {
+    flexGrow: 1,
+    flexBasis: 112,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.lg,
+    borderWidth: 1,
+    borderColor: colors.onFillBorder,
+    backgroundColor: colors.onFillPanel,
+  },
+  pinned: {
+    minHeight: PINNED_RESULT_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.lg,
+  },
+  pinnedLabel: { flex: 4 },
+  pinnedValue: { flex: 5 },
+}));

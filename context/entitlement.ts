@@ -1,0 +1,4 @@
+/** The one gate for subscriber features. */
+export function useIsSubscriber(): boolean {
+  return false;
+}

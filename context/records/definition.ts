@@ -1,0 +1,7 @@
+import type * as v from 'valibot';
+
+/** One type of stored record. Its name in `createRecordDefinitions` is its storage key. */
+export interface RecordDefinition<T> {
+  schema: v.GenericSchema<unknown, T>;
+  defaultData: T;
+}

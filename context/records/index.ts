@@ -1,0 +1,27 @@
+import type { Locale } from '@/lib/locale';
+import { inputLineRecord, memoryRecord, tapeRecord } from './calculator';
+import type { RecordDefinition } from './definition';
+import { defineSettingsRecord, type Settings } from './settings';
+import { scenariosRecord, toolIdsRecord, toolInputsRecord } from './tools';
+
+const LOCALE_INDEPENDENT_RECORDS = {
+  inputLine: inputLineRecord,
+  tape: tapeRecord,
+  memory: memoryRecord,
+  toolInputs: toolInputsRecord,
+  scenarios: scenariosRecord,
+  favouriteTools: toolIdsRecord,
+  recentTools: toolIdsRecord,
+};
+
+type RecordDefinitions = typeof LOCALE_INDEPENDENT_RECORDS & {
+  settings: RecordDefinition<Settings>;
+};
+
+export type RecordName = keyof RecordDefinitions;
+export type RecordData<Name extends RecordName> = RecordDefinitions[Name]['defaultData'];
+
+/** Every record that the app stores, under the key `sumwell.<name>`. */
+export function createRecordDefinitions(deviceLocale: Locale): RecordDefinitions {
+  return { ...LOCALE_INDEPENDENT_RECORDS, settings: defineSettingsRecord(deviceLocale) };
+}

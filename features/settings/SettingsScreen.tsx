@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen, ScreenScrollView } from '@/components/Screen';
+import { SPACING } from '@/constants/tokens';
+import { useLocalization } from '@/context/locale';
+import { AppearanceSection } from './AppearanceSection';
+import { DataSection } from './DataSection';
+import { LocaleSection } from './LocaleSection';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <Screen title={t('settings.title')}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <LocaleSection />
+        <AppearanceSection />
+        <DataSection />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.xl } });

@@ -1,0 +1,47 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { ToastHost, showToast } from '@/components/Toast';
+import { useDatabase } from '@/context/app';
+import { useLocalization } from '@/context/locale';
+import { useTheme } from '@/context/theme';
+
+function StorageProblemNotifier(): null {
+  const { t } = useLocalization();
+  const { problem: problemStore } = useDatabase();
+  const problem = useStore(problemStore);
+  useEffect(() => {
+    if (!problem) return;
+    showToast({ tone: 'error', text: t(`shell.storage.${problem.type}`) });
+    problemStore.setState(null);
+  }, [problem, problemStore, t]);
+  return null;
+}
+
+export function AppShell(): ReactNode {
+  const { mode, colors } = useTheme();
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.page);
+  }, [colors.page]);
+  useEffect(() => {
+    void hideAsync();
+  }, []);
+
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style={mode === 'night' ? 'light' : 'dark'} />
+      <BottomSheetModalProvider>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+        />
+      </BottomSheetModalProvider>
+      <ToastHost />
+      <StorageProblemNotifier />
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,103 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchField } from '@/components/fields/SearchField';
+import { Sheet } from '@/components/sheets/Sheet';
+import { Text } from '@/components/Text';
+import { RADII, SPACING } from '@/constants/tokens';
+import { useLocalization } from '@/context/locale';
+import { createStyles } from '@/context/theme';
+import type { Decimal } from '@/lib/decimal';
+import { formatResult } from '@/lib/number-format';
+import type { Tool } from '@/tools/registry';
+import { MoneyTools } from './MoneyTools';
+import { ToolGrid } from './ToolGrid';
+import { ToolList } from './ToolList';
+import { ToolShortcuts } from './ToolShortcuts';
+import { useAvailableTools, useOpenTool } from './useTools';
+import { useToolSearch } from './useToolSearch';
+
+interface ToolPickerProps {
+  /** The value that the chosen tool receives, for "Send to tool". */
+  value?: Decimal;
+  onClose: () => void;
+}
+
+function ToolCatalog({ onOpen }: { onOpen: (tool: Tool) => void }): ReactNode {
+  const styles = useStyles();
+  const { t } = useLocalization();
+  const { bottom } = useSafeAreaInsets();
+  const tools = useAvailableTools();
+  const [query, setQuery] = useState('');
+  const matches = useToolSearch(tools, query);
+  // The long list lies below the fold, so it follows the sheet's first frame.
+  const hasRenderedOnce = useDeferredValue(true, false);
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label={t('picker.search')} value={query} onChangeText={setQuery} />
+      </View>
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.xl }]}
+      >
+        {!matches && <ToolShortcuts tools={tools} onOpen={onOpen} />}
+        {!matches && (
+          <ToolGrid tools={tools.filter((tool) => tool.group === 'everyday')} onOpen={onOpen} />
+        )}
+        {!matches && hasRenderedOnce && <MoneyTools tools={tools} onOpen={onOpen} />}
+        {matches?.length === 0 && (
+          <EmptyState
+            icon="search-outline"
+            title={t('common.noMatches')}
+            hint={t('common.noMatchesHint')}
+          />
+        )}
+        {matches && matches.length > 0 && <ToolList tools={matches} onOpen={onOpen} />}
+      </BottomSheetScrollView>
+    </>
+  );
+}
+
+export function ToolPicker({ value, onClose }: ToolPickerProps): ReactNode {
+  const styles = useStyles();
+  const { t, locale } = useLocalization();
+  const openTool = useOpenTool();
+  const closeAndOpen = (tool: Tool): void => {
+    onClose();
+    openTool(tool, value);
+  };
+  const valueBadge = value && (
+    <View style={styles.value}>
+      <Text variant="strong" color="onFill" maxFontSizeMultiplier={1.3}>
+        {formatResult(value, locale)}
+      </Text>
+    </View>
+  );
+  return (
+    <Sheet
+      isTall
+      title={t(value ? 'tool.sendToTool' : 'calculator.tools')}
+      accessory={valueBadge}
+      onClose={onClose}
+    >
+      <ToolCatalog onOpen={closeAndOpen} />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  content: { paddingHorizontal: SPACING.lg, gap: SPACING.lg },
+  value: {
+    maxWidth: '45%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm - 2,
+    borderRadius: RADII.lg,
+    backgroundColor: colors.accentFill,
+  },
+}));

@@ -1,0 +1,129 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from '@/components/Button';
+import { Card, ListCard } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { TextField } from '@/components/fields/TextField';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/sheets/Sheet';
+import { showToast } from '@/components/Toast';
+import { SPACING } from '@/constants/tokens';
+import { useDatabase, useRecord, useServices } from '@/context/app';
+import { useLocalization } from '@/context/locale';
+import { MAX_SCENARIO_COUNT, type Scenario } from '@/context/records/tools';
+import { toCalendarDate } from '@/lib/dates/calendar';
+import { createId } from '@/lib/ids';
+import { asDate, asLiteral, asMessage, asNumber, type Displayable } from '@/lib/quantity';
+import { MAX_TEXT_LENGTH, type EnteredValues } from '@/tools/framework';
+
+interface ScenarioSheetProps {
+  toolId: string;
+  entered: EnteredValues;
+  onOpen: (entered: EnteredValues) => void;
+  onClose: () => void;
+}
+
+function ScenarioManager({ toolId, entered, onOpen, onClose }: ScenarioSheetProps): ReactNode {
+  const { t } = useLocalization();
+  const { bottom } = useSafeAreaInsets();
+  const { scenarios: store } = useDatabase();
+  const { clock } = useServices();
+  const allScenarios = useRecord('scenarios');
+  const scenarios = allScenarios.filter((scenario) => scenario.toolId === toolId);
+  const [name, setName] = useState('');
+  const [error, setError] = useState<Displayable>();
+
+  const saveScenario = (): void => {
+    if (name.trim() === '') return setError('scenario.nameMissing');
+    if (allScenarios.length >= MAX_SCENARIO_COUNT) {
+      return setError(asMessage('scenario.limitReached', { limit: asNumber(MAX_SCENARIO_COUNT) }));
+    }
+    const now = clock.getNow();
+    store.setState([
+      {
+        toolId,
+        fields: entered,
+        updatedAt: now.toISOString(),
+        id: createId(now),
+        name: name.trim(),
+      },
+      ...allScenarios,
+    ]);
+    showToast({ text: t('scenario.saved') });
+    onClose();
+  };
+  const deleteScenario = (scenario: Scenario): void => {
+    store.setState(allScenarios.filter(({ id }) => id !== scenario.id));
+    const undo = (): void => store.setState([scenario, ...store.getState()]);
+    showToast({ text: t('scenario.deleted'), action: { label: t('common.undo'), onPress: undo } });
+  };
+  const openScenario = (scenario: Scenario): void => {
+    onClose();
+    onOpen(scenario.fields);
+  };
+
+  return (
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
+    >
+      <Card>
+        <TextField
+          label={t('field.name')}
+          value={name}
+          error={error && t(error)}
+          maxLength={MAX_TEXT_LENGTH}
+          onChangeText={setName}
+          onSubmitEditing={saveScenario}
+        />
+        <Button icon="bookmark-outline" label={t('scenario.save')} onPress={saveScenario} />
+      </Card>
+      {scenarios.length === 0 ? (
+        <EmptyState
+          icon="bookmarks-outline"
+          title={t('scenario.empty')}
+          hint={t('scenario.emptyHint')}
+        />
+      ) : (
+        <ListCard>
+          {scenarios.map((scenario) => (
+            <View key={scenario.id} style={styles.row}>
+              <View style={styles.scenario}>
+                <ListRow
+                  title={scenario.name}
+                  subtitle={t(asDate(toCalendarDate(new Date(scenario.updatedAt))))}
+                  trailingIcon={null}
+                  onPress={() => openScenario(scenario)}
+                />
+              </View>
+              <IconButton
+                variant="plain"
+                icon="trash-outline"
+                iconColor="error"
+                label={t('common.deleteNamed', { name: asLiteral(scenario.name) })}
+                onPress={() => deleteScenario(scenario)}
+              />
+            </View>
+          ))}
+        </ListCard>
+      )}
+    </BottomSheetScrollView>
+  );
+}
+
+export function ScenarioSheet(props: ScenarioSheetProps): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <Sheet isTall title={t('scenario.title')} onClose={props.onClose}>
+      <ScenarioManager {...props} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  scenario: { flex: 1 },
+});

@@ -1,0 +1,127 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useIsCompact } from '@/components/hooks/useIsCompact';
+import { PINNED_RESULT_HEIGHT } from '@/components/ResultCard';
+import { Screen } from '@/components/Screen';
+import { SPACING } from '@/constants/tokens';
+import { CurrencyProvider, useLocalization } from '@/context/locale';
+import type { Decimal } from '@/lib/decimal';
+import { asMessage, asYear } from '@/lib/quantity';
+import { getRegionCurrency } from '@/lib/regions';
+import type { Figure, ToolDefinition } from '@/tools/framework';
+import { listNumberFields } from '@/tools/framework/form';
+import { fillExample } from '@/tools/framework/run';
+import type { Tool } from '@/tools/registry';
+import { FigurePressContext } from './blocks/FigureRow';
+import { ResultBlocks } from './blocks/ResultBlocks';
+import { FavouriteButton } from './FavouriteButton';
+import { FormCard } from './fields/FormCard';
+import { FormScrollView } from './fields/FormScrollView';
+import { useFormController } from './fields/useFormController';
+import { FormActions } from './FormActions';
+import { References } from './References';
+import { RelatedTools } from './RelatedTools';
+import { FigureSheet, ResultActions } from './ResultActions';
+import { SentValueBar } from './SentValueBar';
+import { PinnedHeadline, ToolHeadline } from './ToolHeadline';
+import { useToolState, type ToolState } from './useToolState';
+
+interface ToolScreenProps {
+  tool: Tool;
+  definition: ToolDefinition;
+  sentValue?: Decimal;
+}
+
+/** From this scroll offset the card's figure is leaving the view, and the pinned line covers it. */
+const PIN_OFFSET = 32;
+
+function ToolBody({
+  tool,
+  definition,
+  sentValue,
+  state,
+}: ToolScreenProps & { state: ToolState }): ReactNode {
+  const { t } = useLocalization();
+  const { context, fields, result, setEntered } = state;
+  const form = useFormController(fields, context.entered, setEntered);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [pressedFigure, setPressedFigure] = useState<Figure>();
+  const isCardCollapsed = useIsCompact() && form.focus !== undefined;
+  const headline = result?.headline;
+  useAnnouncement(headline && `${t(headline.label)}: ${t(headline.value)}`);
+
+  const dataSet = definition.getDataSet?.(context);
+  const isOutdated = dataSet?.validTo !== undefined && dataSet.validTo < context.today;
+  const isUntouched = listNumberFields(fields).every(({ path }) => !context.entered[path]);
+
+  return (
+    <FigurePressContext value={setPressedFigure}>
+      <View style={styles.body}>
+        {(isCardCollapsed || isScrolled) && (
+          <View
+            aria-hidden={!isCardCollapsed}
+            style={[styles.pinned, !isCardCollapsed && styles.floating]}
+          >
+            <PinnedHeadline headline={headline} fields={fields} />
+          </View>
+        )}
+        <FormScrollView
+          form={form}
+          topClearance={isCardCollapsed ? 0 : PINNED_RESULT_HEIGHT}
+          onScroll={(offset) => setIsScrolled(offset > PIN_OFFSET)}
+        >
+          {!isCardCollapsed && (
+            <ToolHeadline
+              headline={headline}
+              fields={fields}
+              summary={`${tool.textKey}.summary`}
+              note={
+                isOutdated
+                  ? asMessage('tool.earlierYear', { year: asYear(dataSet.year) })
+                  : undefined
+              }
+              onTryExample={
+                isUntouched ? () => setEntered(fillExample(definition, context)) : undefined
+              }
+            />
+          )}
+          {sentValue && <SentValueBar value={sentValue} form={form} />}
+          <FormCard form={form} />
+          <FormActions toolId={tool.id} form={form} />
+          {result && <ResultBlocks blocks={result.blocks} />}
+          {headline && <ResultActions figure={headline} />}
+          {result && <RelatedTools tool={tool} />}
+          <References
+            assumptions={[...definition.assumptions, ...(dataSet?.assumptions ?? [])]}
+            sources={[...(dataSet?.sources ?? []), ...definition.sources]}
+            edition={dataSet && { year: dataSet.year, version: dataSet.version }}
+          />
+        </FormScrollView>
+      </View>
+      <FigureSheet figure={pressedFigure} onClose={() => setPressedFigure(undefined)} />
+    </FigurePressContext>
+  );
+}
+
+/** The one screen that draws every tool definition. */
+export function ToolScreen(props: ToolScreenProps): ReactNode {
+  const { tool, definition } = props;
+  const { t } = useLocalization();
+  const state = useToolState(tool, definition);
+  const currency =
+    definition.getCurrency?.(state.context) ?? getRegionCurrency(state.context.region);
+  return (
+    <Screen title={t(`${tool.textKey}.title`)} action={<FavouriteButton toolId={tool.id} />}>
+      <CurrencyProvider currency={currency}>
+        <ToolBody {...props} state={state} />
+      </CurrencyProvider>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  pinned: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  floating: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'none' },
+});

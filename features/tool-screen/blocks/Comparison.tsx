@@ -1,0 +1,104 @@
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, Divider } from '@/components/Card';
+import { FitText } from '@/components/FitText';
+import { Icon } from '@/components/Icon';
+import { TONE_ICONS } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { RADII, SPACING } from '@/constants/tokens';
+import { useLocalization } from '@/context/locale';
+import { createStyles } from '@/context/theme';
+import { getShownValue, type Displayable } from '@/lib/quantity';
+import type { ComparisonBlock, ComparisonRow } from '@/tools/framework';
+import { FigurePressContext } from './FigureRow';
+
+function Row({ row, columns }: { row: ComparisonRow; columns: Displayable[] }): ReactNode {
+  const styles = useStyles();
+  const { t } = useLocalization();
+  const onPress = use(FigurePressContext);
+  return (
+    <View style={styles.row}>
+      <Text variant="caption" color="muted">
+        {t(row.label)}
+      </Text>
+      <View style={styles.cells}>
+        {row.values.map((value, index) => {
+          const isBest = row.bestIndexes?.includes(index) ?? false;
+          const label = [
+            row.label,
+            columns[index] ?? row.label,
+            value,
+            ...(isBest ? ['tool.best'] : []),
+          ]
+            .map((text) => t(text))
+            .join(', ');
+          const press = getShownValue(value) && (() => onPress({ label: row.label, value }));
+          return (
+            <Touchable
+              key={index}
+              role={press ? 'button' : 'none'}
+              label={label}
+              onPress={press}
+              style={[styles.cell, isBest && styles.bestCell]}
+            >
+              <FitText variant="strong" align="center" color={isBest ? 'success' : 'text'}>
+                {t(value)}
+              </FitText>
+              {isBest && (
+                <View style={styles.bestMark}>
+                  <Icon name="checkmark-circle" size="sm" color="success" />
+                </View>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+      {row.status && (
+        <View style={styles.status}>
+          <Icon name={TONE_ICONS[row.status.tone]} size="sm" color={row.status.tone} />
+          <Text variant="caption" color={row.status.tone} style={styles.statusText}>
+            {t(row.status.text)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Each label sits above its values, which leaves the whole width to the figures. */
+export function Comparison({
+  block: { title, columns, rows },
+}: {
+  block: ComparisonBlock;
+}): ReactNode {
+  const styles = useStyles();
+  const { t } = useLocalization();
+  return (
+    <Card title={t(title)} style={styles.card}>
+      <View aria-hidden style={styles.cells}>
+        {columns.map((column, index) => (
+          <Text key={index} variant="control" color="accent" align="center" style={styles.heading}>
+            {t(column)}
+          </Text>
+        ))}
+      </View>
+      <Divider />
+      {rows.map((row, index) => (
+        <Row key={index} row={row} columns={columns} />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { gap: SPACING.sm + 2 },
+  row: { gap: SPACING.xs },
+  cells: { flexDirection: 'row', gap: SPACING.xs },
+  heading: { flex: 1, alignSelf: 'flex-end' },
+  cell: { flex: 1, paddingHorizontal: 2, borderRadius: RADII.md, backgroundColor: colors.page },
+  bestCell: { backgroundColor: colors.successTint },
+  bestMark: { position: 'absolute', top: -SPACING.xs, right: -2 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  statusText: { flex: 1 },
+}));
