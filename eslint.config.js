@@ -12,7 +12,11 @@ function restrictImports(directories, packages = []) {
     message: 'This import runs against the direction in docs/architecture.md.',
   }));
   if (packages.length > 0) {
-    patterns.push({ group: packages, allowTypeImports: true, message: 'This layer runs under plain Node.' });
+    patterns.push({
+      group: packages,
+      allowTypeImports: true,
+      message: 'This layer runs under plain Node.',
+    });
   }
   return { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] };
 }
@@ -30,19 +34,25 @@ const MISSING_ON_HERMES = [
   { property: 'toSorted', message: 'Hermes lacks toSorted; sort a copy.' },
   { object: 'Object', property: 'groupBy', message: 'Hermes lacks Object.groupBy.' },
   { object: 'Map', property: 'groupBy', message: 'Hermes lacks Map.groupBy.' },
-  ...['PluralRules', 'DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Locale', 'Segmenter'].map((property) => ({
-    object: 'Intl',
-    property,
-    message: `Hermes lacks Intl.${property}.`,
-  })),
+  ...['PluralRules', 'DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Locale', 'Segmenter'].map(
+    (property) => ({
+      object: 'Intl',
+      property,
+      message: `Hermes lacks Intl.${property}.`,
+    }),
+  ),
 ];
 
 const UNROUNDED_ARITHMETIC = {
-  selector: 'CallExpression > MemberExpression.callee[property.name=/^(plus|minus|times|div|pow|sqrt)$/]',
+  selector:
+    'CallExpression > MemberExpression.callee[property.name=/^(plus|minus|times|div|pow|sqrt)$/]',
   message: 'Use the functions of lib/decimal, which keep 34 significant digits.',
 };
 
-const HEX_COLOR = { selector: 'Literal[value=/^#[0-9A-Fa-f]{3,8}$/]', message: 'Colours come from constants/themes.ts.' };
+const HEX_COLOR = {
+  selector: 'Literal[value=/^#[0-9A-Fa-f]{3,8}$/]',
+  message: 'Colours come from constants/themes.ts.',
+};
 
 const LITERAL_TEXT = {
   selector: [

@@ -1,9 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { registerApp } from '@/registerApp';
+import { createStoreBilling } from '@/services/billing/storeBilling';
+import { createLookupServices } from '@/services/lookups';
+
+const clock = { getNow: (): Date => new Date() };
 
 registerApp({
   storage: AsyncStorage,
-  clock: { getNow: () => new Date() },
+  clock,
+  billing: createStoreBilling(),
+  ...createLookupServices(clock.getNow),
   getDeviceLocales: getLocales,
 });

@@ -18,7 +18,10 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: BROWSER_OPTIONS,
   },
-  webServer: { command: `sirv ${exportDirectory} --single --quiet --host 127.0.0.1 --port ${port}`, port },
+  webServer: {
+    command: `sirv ${exportDirectory} --single --quiet --host 127.0.0.1 --port ${port}`,
+    port,
+  },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.scenes.ts' },

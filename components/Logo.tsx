@@ -16,7 +16,13 @@ export function Logo({ hasName }: { hasName: boolean }): ReactNode {
     <View accessible role="heading" aria-label={NAME_PARTS.join('')} style={styles.logo}>
       <GradientCard style={styles.mark}>
         <Svg width={MARK_SIZE} height={MARK_SIZE} viewBox={LOGO_MARK.viewBox}>
-          <Path d={LOGO_MARK.path} fill="none" stroke={FILL_COLORS.onFill} strokeWidth={LOGO_MARK.strokeWidth} strokeLinecap="round" />
+          <Path
+            d={LOGO_MARK.path}
+            fill="none"
+            stroke={FILL_COLORS.onFill}
+            strokeWidth={LOGO_MARK.strokeWidth}
+            strokeLinecap="round"
+          />
         </Svg>
       </GradientCard>
       {hasName && (

@@ -29,7 +29,9 @@ async function writeImages(): Promise<void> {
   const browser = await chromium.launch(BROWSER_OPTIONS);
   const page = await browser.newPage({ viewport: { width: SIZE, height: SIZE } });
   for (const [name, shapes] of Object.entries(IMAGES)) {
-    await page.setContent(`<body style="margin:0"><svg display="block" width="${SIZE}" height="${SIZE}">${shapes}</svg>`);
+    await page.setContent(
+      `<body style="margin:0"><svg display="block" width="${SIZE}" height="${SIZE}">${shapes}</svg>`,
+    );
     await page.screenshot({ path: `assets/${name}.png`, omitBackground: name !== 'icon' });
   }
   await browser.close();

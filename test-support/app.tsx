@@ -12,7 +12,11 @@ export async function settleApp(durationMs = 600) {
 }
 
 /** Starts the app and returns its services. Pass the same `services` again to restart it. */
-export async function launchApp({ url = '/', records, services = createTestServices(records) } = {}) {
+export async function launchApp({
+  url = '/',
+  records,
+  services = createTestServices(records),
+} = {}) {
   renderRouter('app', {
     initialUrl: url,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,

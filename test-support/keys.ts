@@ -21,5 +21,7 @@ const KEY_LABELS = {
 
 /** The accessible name of each key in a sequence such as `25% of 1200 =`. */
 export function listKeyLabels(sequence, t) {
-  return sequence.match(/AC|ans|of|M[-+RC]|\S/g).map((key) => (KEY_LABELS[key] ? t(KEY_LABELS[key]) : key));
+  return sequence
+    .match(/AC|ans|of|M[-+RC]|\S/g)
+    .map((key) => (KEY_LABELS[key] ? t(KEY_LABELS[key]) : key));
 }

@@ -17,7 +17,10 @@ export const DEFAULT_SETTINGS = {
 export function toStorageItems(records) {
   return Object.entries(records).map(([name, data]) => [
     `sumwell.${name}`,
-    JSON.stringify({ version: 1, data: name === 'settings' ? { ...DEFAULT_SETTINGS, ...data } : data }),
+    JSON.stringify({
+      version: 1,
+      data: name === 'settings' ? { ...DEFAULT_SETTINGS, ...data } : data,
+    }),
   ]);
 }
 

@@ -1,3 +1,5 @@
+import { createFakeBilling } from '@/dev/fakeBilling';
+import { createFakeLookups } from '@/dev/fakeLookups';
 import { createFakeStorage } from '@/dev/fakeStorage';
 import { NOW, toStorageItems } from './records';
 
@@ -9,6 +11,8 @@ export function createTestServices(records = {}) {
   return {
     storage,
     clock,
+    billing: createFakeBilling(clock.getNow),
+    ...createFakeLookups(clock.getNow),
     getDeviceLocales: () => [{ languageCode: 'en', regionCode: 'US' }],
   };
 }

@@ -1,7 +1,10 @@
 import type { Locale } from '@/lib/locale';
 import { inputLineRecord, memoryRecord, tapeRecord } from './calculator';
 import type { RecordDefinition } from './definition';
+import { FORMULA_RECORDS } from './formulas';
+import { LOOKUP_RECORDS } from './lookups';
 import { defineSettingsRecord, type Settings } from './settings';
+import { SUBSCRIPTION_RECORDS } from './subscription';
 import { scenariosRecord, toolIdsRecord, toolInputsRecord } from './tools';
 
 const LOCALE_INDEPENDENT_RECORDS = {
@@ -12,6 +15,9 @@ const LOCALE_INDEPENDENT_RECORDS = {
   scenarios: scenariosRecord,
   favouriteTools: toolIdsRecord,
   recentTools: toolIdsRecord,
+  ...FORMULA_RECORDS,
+  ...LOOKUP_RECORDS,
+  ...SUBSCRIPTION_RECORDS,
 };
 
 type RecordDefinitions = typeof LOCALE_INDEPENDENT_RECORDS & {

@@ -16,7 +16,13 @@ defineScene('calculator-all-digits', {
   },
 });
 defineScene('calculator-long', {
-  records: { ...records, inputLine: { draft: { atoms: [...'123456.78+'.repeat(9), '9'], cursor: 91 }, isShowingResult: false } },
+  records: {
+    ...records,
+    inputLine: {
+      draft: { atoms: [...'123456.78+'.repeat(9), '9'], cursor: 91 },
+      isShowingResult: false,
+    },
+  },
 });
 defineScene('calculator-error', { records, prepare: (app) => app.pressKeys('5/0=') });
 defineScene('calculator-phrase', {

@@ -10,7 +10,11 @@ const tape = createTape(
   ['45*/2', '90', { error: 'syntax' }],
 );
 const scene = { url: '/tape', records: { tape } };
-const openLine = (app, index) => app.page.getByRole('button', { name: / = / }).nth(tape.length - 1 - index).click();
+const openLine = (app, index) =>
+  app.page
+    .getByRole('button', { name: / = / })
+    .nth(tape.length - 1 - index)
+    .click();
 
 defineScene('tape-empty', { url: '/tape' });
 defineScene('tape-lines', scene);

@@ -5,7 +5,12 @@ const searchTools = (query) => async (app) => {
   await app.press('calculator.tools');
   await app.findControl(app.t('picker.search')).fill(query);
 };
-const loan = { url: '/tools/loan', records: { toolInputs: createToolInputs('loan', { principal: '400000', rate: '6.5', term: '30' }) } };
+const loan = {
+  url: '/tools/loan',
+  records: {
+    toolInputs: createToolInputs('loan', { principal: '400000', rate: '6.5', term: '30' }),
+  },
+};
 
 defineScene('picker-send', {
   async prepare(app) {
@@ -28,7 +33,10 @@ defineScene('picker-no-match', { prepare: searchTools('zzz') });
 
 defineScene('tool-empty', { url: '/tools/loan' });
 defineScene('tool-sent-value', { url: '/tools/tip?value=84' });
-defineScene('tool-typing', { url: '/tools/loan', prepare: (app) => app.enterNumber('field.loanAmount', '1200*12') });
+defineScene('tool-typing', {
+  url: '/tools/loan',
+  prepare: (app) => app.enterNumber('field.loanAmount', '1200*12'),
+});
 defineScene('tool-invalid', { ...loan, prepare: (app) => app.enterNumber('field.term', '1000') });
 defineScene('tool-scrolled', { ...loan, prepare: (app) => app.scrollBy(620) });
 defineScene('tool-references', {
@@ -40,4 +48,7 @@ defineScene('tool-references', {
 });
 defineScene('tool-schedule', { ...loan, prepare: (app) => app.press('result.schedule') });
 defineScene('tool-scenarios', { ...loan, prepare: (app) => app.press('scenario.title') });
-defineScene('tool-calendar', { url: '/tools/age', prepare: (app) => app.press('field.dateOfBirth') });
+defineScene('tool-calendar', {
+  url: '/tools/age',
+  prepare: (app) => app.press('field.dateOfBirth'),
+});

@@ -4,20 +4,27 @@ import { listKeyLabels } from '@/test-support/keys';
 import { NOW, toStorageItems } from '@/test-support/records';
 import { createTestTranslator } from '@/test-support/translator';
 
-/** Opens the dev export with `records` stored, and returns helpers that drive it by label. */
-export async function openApp(page, { url = '/', records = {} } = {}) {
+/** Opens the dev export with `records` stored and the `fakes` switched, and returns helpers that drive it by label. */
+export async function openApp(page, { url = '/', records = {}, fakes = {} } = {}) {
   await page.clock.setSystemTime(NOW);
-  await page.addInitScript((items) => {
-    // Seeded once, so that a reload is a restart.
-    if (sessionStorage.getItem('isSeeded')) return;
-    sessionStorage.setItem('isSeeded', 'true');
-    for (const [key, text] of items) localStorage.setItem(key, text);
-  }, toStorageItems(records));
+  await page.addInitScript(
+    (items) => {
+      // Seeded once, so that a reload is a restart.
+      if (sessionStorage.getItem('isSeeded')) return;
+      sessionStorage.setItem('isSeeded', 'true');
+      for (const [key, text] of items) localStorage.setItem(key, text);
+    },
+    [
+      ...toStorageItems(records),
+      ['sumwell-dev.fakes', JSON.stringify({ isPanelHidden: true, ...fakes })],
+    ],
+  );
   await page.goto(url);
   await expect(page.getByRole('heading').first()).toBeVisible();
 
   const t = createTestTranslator(records.settings);
-  const findControl = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+  const findControl = (label) =>
+    page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
   const pressLabel = (label) => findControl(label).click();
   const pressKeys = async (sequence) => {
     for (const label of listKeyLabels(sequence, t)) {

@@ -16,13 +16,13 @@ const VARIANTS = Object.keys(LOCALES).flatMap((language) =>
  * Renders one state of a screen in every variant, to screenshots/<language>-<mode>-<size>/<name>.png.
  * `prepare` drives the app into the state.
  */
-export function defineScene(name, { url, records = {}, prepare }) {
+export function defineScene(name, { url, records = {}, fakes, prepare }) {
   for (const { language, mode, size } of VARIANTS) {
     const variantName = `${language}-${mode}-${size}`;
     test(`${name} ${variantName}`, async ({ page }) => {
       await page.setViewportSize(SIZES[size]);
       const settings = { ...LOCALES[language], mode, ...records.settings };
-      const app = await openApp(page, { url, records: { ...records, settings } });
+      const app = await openApp(page, { url, fakes, records: { ...records, settings } });
       await prepare?.(app);
       await page.waitForTimeout(ANIMATION_WAIT_MS);
       await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });

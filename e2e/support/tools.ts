@@ -28,6 +28,7 @@ export async function openToolExample(page, tool, settings = {}) {
   await page.setViewportSize({ width: PHONE_WIDTH, height: 640 });
   const app = await openApp(page, {
     url: `/tools/${tool.id}`,
+    fakes: { billing: 'subscribed' },
     records: { settings: { ...settings, region }, toolInputs: createToolInputs(tool.id, entered) },
   });
   await expect(page.getByTestId('headline')).toBeVisible();

@@ -3,9 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
+import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DataSection } from './DataSection';
 import { LocaleSection } from './LocaleSection';
+import { SubscriptionSection } from './SubscriptionSection';
+import { WeatherSection } from './WeatherSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
@@ -14,6 +17,9 @@ export function SettingsScreen(): ReactNode {
       <ScreenScrollView contentContainerStyle={styles.content}>
         <LocaleSection />
         <AppearanceSection />
+        <SubscriptionSection />
+        <WeatherSection />
+        <AboutSection />
         <DataSection />
       </ScreenScrollView>
     </Screen>

@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { RADII, SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
 import { createStyles } from '@/context/theme';
+import { MarketsLink } from '@/features/markets/MarketsLink';
 import type { Decimal } from '@/lib/decimal';
 import { formatResult } from '@/lib/number-format';
 import type { Tool } from '@/tools/registry';
@@ -25,7 +26,7 @@ interface ToolPickerProps {
   onClose: () => void;
 }
 
-function ToolCatalog({ onOpen }: { onOpen: (tool: Tool) => void }): ReactNode {
+function ToolCatalog({ value, onClose }: ToolPickerProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocalization();
   const { bottom } = useSafeAreaInsets();
@@ -34,6 +35,11 @@ function ToolCatalog({ onOpen }: { onOpen: (tool: Tool) => void }): ReactNode {
   const matches = useToolSearch(tools, query);
   // The long list lies below the fold, so it follows the sheet's first frame.
   const hasRenderedOnce = useDeferredValue(true, false);
+  const openTool = useOpenTool();
+  const onOpen = (tool: Tool): void => {
+    onClose();
+    openTool(tool, value);
+  };
 
   return (
     <>
@@ -49,6 +55,7 @@ function ToolCatalog({ onOpen }: { onOpen: (tool: Tool) => void }): ReactNode {
         {!matches && (
           <ToolGrid tools={tools.filter((tool) => tool.group === 'everyday')} onOpen={onOpen} />
         )}
+        {!matches && !value && <MarketsLink onOpen={onClose} />}
         {!matches && hasRenderedOnce && <MoneyTools tools={tools} onOpen={onOpen} />}
         {matches?.length === 0 && (
           <EmptyState
@@ -66,11 +73,6 @@ function ToolCatalog({ onOpen }: { onOpen: (tool: Tool) => void }): ReactNode {
 export function ToolPicker({ value, onClose }: ToolPickerProps): ReactNode {
   const styles = useStyles();
   const { t, locale } = useLocalization();
-  const openTool = useOpenTool();
-  const closeAndOpen = (tool: Tool): void => {
-    onClose();
-    openTool(tool, value);
-  };
   const valueBadge = value && (
     <View style={styles.value}>
       <Text variant="strong" color="onFill" maxFontSizeMultiplier={1.3}>
@@ -85,7 +87,7 @@ export function ToolPicker({ value, onClose }: ToolPickerProps): ReactNode {
       accessory={valueBadge}
       onClose={onClose}
     >
-      <ToolCatalog onOpen={closeAndOpen} />
+      <ToolCatalog value={value} onClose={onClose} />
     </Sheet>
   );
 }

@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { replaceSection } from './markdown';
 import { renderRateTableCoverage } from './rateTableCoverage';
+import { renderToolCatalogue, renderToolCounts } from './toolCatalogue';
 
 /** The renderer of each generated section, by page path and then by marker name. */
 export const GENERATED_PAGES: Record<string, Record<string, () => string>> = {
   'docs/rate-tables.md': { coverage: renderRateTableCoverage },
+  'docs/tools.md': { counts: renderToolCounts, catalogue: renderToolCatalogue },
 };
 
 /** The page at `path`, with its generated sections up to date. */

@@ -1,7 +1,19 @@
+import type { Decimal } from '@/lib/decimal';
 import type { Displayable } from '@/lib/quantity';
 import type { Source } from '@/lib/source';
 import type { EnteredValues, Fields, Inputs } from './fields';
 import type { FieldConflict, ToolResult } from './results';
+
+export interface CurrencyPair {
+  base: string;
+  quote: string;
+}
+
+/** One unit of `base` costs `rate` units of `quote`, as of the date `asOf`. */
+export interface ExchangeRate extends CurrencyPair {
+  rate: Decimal;
+  asOf: string;
+}
 
 export interface ToolContext {
   /** The country whose money tools the user is looking at. */
@@ -11,6 +23,8 @@ export interface ToolContext {
   isSubscriber: boolean;
   /** For fields whose options or bounds depend on an earlier choice. */
   entered: EnteredValues;
+  /** The known rates among those that the tool's `listCurrencyPairs` asks for. */
+  rates?: readonly ExchangeRate[];
 }
 
 /** Bundled statutory figures. The screen names `year` on the result card once `validTo` has passed. */
@@ -31,6 +45,8 @@ export interface ToolDefinition<F extends Fields = Fields> {
   getDataSet?(context: ToolContext): DataSet | undefined;
   /** The currency of money fields and results; that of `context.region` when omitted. */
   getCurrency?(context: ToolContext): string;
+  /** The exchange rates that the result needs. The screen shows their dates and can fetch them. */
+  listCurrencyPairs?(context: ToolContext): CurrencyPair[];
 }
 
 /** Infers the type of `calculateResult`'s inputs from `getFields`. */

@@ -1,0 +1,5 @@
+import type { BillingService } from '@/services/billing/billingService';
+
+export function createFakeBilling(_getNow: () => Date): BillingService {
+  return {};
+}

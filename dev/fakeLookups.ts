@@ -1,0 +1,3 @@
+export function createFakeLookups(_getNow: () => Date): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function BenefitsScreen(): null {
+  return null;
+}

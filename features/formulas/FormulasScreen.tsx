@@ -1,0 +1,3 @@
+export function FormulasScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MarketsLink(_props: { onOpen: () => void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SubscriptionSection(): null {
+  return null;
+}

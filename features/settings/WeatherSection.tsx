@@ -1,0 +1,3 @@
+export function WeatherSection(): null {
+  return null;
+}

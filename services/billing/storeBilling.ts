@@ -1,0 +1,5 @@
+import type { BillingService } from './billingService';
+
+export function createStoreBilling(): BillingService {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type LookupServices = object;
+
+export function createLookupServices(_getNow: () => Date): LookupServices {
+  return {};
+}
