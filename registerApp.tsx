@@ -2,16 +2,23 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
 import { AppProviders } from '@/context/AppProviders';
 import type { Services } from '@/services';
 
 const routes = require.context('./app');
 
-export function registerApp(services: Services): void {
+/** `wrapApp` lets an entry point render its own components around the app. */
+export function registerApp(
+  services: Services,
+  wrapApp: (app: ReactNode) => ReactNode = (app) => app,
+): void {
   void preventAutoHideAsync();
-  registerRootComponent(() => (
-    <AppProviders services={services}>
-      <ExpoRoot context={routes} />
-    </AppProviders>
-  ));
+  registerRootComponent(() =>
+    wrapApp(
+      <AppProviders services={services}>
+        <ExpoRoot context={routes} />
+      </AppProviders>,
+    ),
+  );
 }

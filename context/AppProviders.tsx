@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { Services } from '@/services';
 import { DatabaseContext, ServicesContext } from './app';
 import { openDatabase, type Database } from './database';
+import { SubscriptionProvider } from './entitlement';
 import { LocalizationProvider } from './locale';
 import { ThemeProvider } from './theme';
 
@@ -21,9 +22,11 @@ export function AppProviders({
   return (
     <ServicesContext value={services}>
       <DatabaseContext value={database}>
-        <LocalizationProvider>
-          <ThemeProvider>{children}</ThemeProvider>
-        </LocalizationProvider>
+        <SubscriptionProvider>
+          <LocalizationProvider>
+            <ThemeProvider>{children}</ThemeProvider>
+          </LocalizationProvider>
+        </SubscriptionProvider>
       </DatabaseContext>
     </ServicesContext>
   );

@@ -1,13 +1,18 @@
 import { createContext, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import type { AccentId } from '@/constants/accents';
+import { DEFAULT_THEME_ID, THEMES } from '@/constants/themes';
 import { useRecord, useRequiredContext } from './app';
+import { useIsSubscriber } from './entitlement';
 import { getTheme, type Colors, type Theme } from './themeColors';
 
 export const ThemeContext = createContext<Theme | null>(null);
 
+/** Without Pro, the default theme replaces a subscriber theme, which stays in the settings. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const themeId = useRecord('settings', (settings) => settings.theme);
+  const chosenId = useRecord('settings', (settings) => settings.theme);
+  const isSubscriber = useIsSubscriber();
+  const themeId = THEMES[chosenId].isSubscriberOnly && !isSubscriber ? DEFAULT_THEME_ID : chosenId;
   const modeSetting = useRecord('settings', (settings) => settings.mode);
   const systemMode = useColorScheme() === 'dark' ? 'night' : 'day';
   const theme = getTheme(themeId, modeSetting === 'system' ? systemMode : modeSetting);

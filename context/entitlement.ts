@@ -1,4 +1,0 @@
-/** The one gate for subscriber features. */
-export function useIsSubscriber(): boolean {
-  return false;
-}

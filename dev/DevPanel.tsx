@@ -1,0 +1,3 @@
+export function DevPanel(_props: { fakes: unknown }): null {
+  return null;
+}
