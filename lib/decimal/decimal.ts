@@ -4,11 +4,7 @@ import { BigNumber } from 'bignumber.js';
 export const PRECISION = 34;
 export const MAX_EXPONENT = 6144;
 
-/** Digits that an intermediate result keeps before it is rounded to PRECISION. */
-export const GUARDED_PRECISION = 41;
-
 export const Decimal = BigNumber.clone({
-  DECIMAL_PLACES: GUARDED_PRECISION,
   POW_PRECISION: 56,
   RANGE: MAX_EXPONENT,
   ROUNDING_MODE: BigNumber.ROUND_HALF_UP,

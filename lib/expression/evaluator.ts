@@ -73,9 +73,9 @@ function isRoundedFraction(value: Decimal): boolean {
 }
 
 function createOperand(unrounded: Decimal, hasInexactInput: boolean, isPercent = false): Operand {
-  if (!unrounded.isFinite()) throw new ExpressionError(unrounded.isNaN() ? 'domain' : 'overflow');
   const value = roundToPrecision(unrounded);
-  if (!value.isFinite()) throw new ExpressionError('overflow');
+  // Infinity and NaN have no coefficient.
+  if (value.c === null) throw new ExpressionError(value.isNaN() ? 'domain' : 'overflow');
   return { value, isPercent, isInexact: hasInexactInput || value !== unrounded };
 }
 

@@ -5,8 +5,7 @@
  *   sum      = product { ("+" | "-") product }
  *   product  = phrase { ("*" | "/" | implied) phrase }
  *   phrase   = unary [ ("of" | "off") phrase ]
- *   unary    = ("+" | "-" | "√") unary | power
- *   power    = percent [ "^" unary ]
+ *   unary    = ("+" | "-" | "√") unary | percent [ "^" unary ]
  *   percent  = "%" primary | primary { "%" }
  *   primary  = amount | name | call | "(" relation [ ")" ]
  *   amount   = number { magnitude } [ amount ]
@@ -36,6 +35,8 @@ export type SyntaxNode =
 interface ParserState {
   tokens: readonly Token[];
   index: number;
+  /** The type of the token at `index`; undefined at the end. */
+  type: TokenType | undefined;
   depth: number;
   inputLength: number;
   /** In a data file's formula, `name(` is a call and nothing is implied or closed automatically. */
@@ -47,27 +48,28 @@ export function parseTokens(
   inputLength: number,
   isRule = false,
 ): SyntaxNode {
-  const state: ParserState = { tokens, index: 0, depth: 0, inputLength, isRule };
+  const state: ParserState = {
+    tokens,
+    index: 0,
+    type: tokens[0]?.type,
+    depth: 0,
+    inputLength,
+    isRule,
+  };
   const root = parseRelation(state);
   if (state.index < tokens.length) throw createUnexpectedTokenError(state);
   return root;
 }
 
-function peekType(state: ParserState, offset = 0): TokenType | undefined {
-  return state.tokens[state.index + offset]?.type;
-}
-
-function acceptToken(state: ParserState, type: TokenType): Token | undefined {
-  const token = state.tokens[state.index];
-  if (token?.type !== type) return undefined;
+function takeToken(state: ParserState): Token {
   state.index += 1;
-  return token;
+  state.type = state.tokens[state.index]?.type;
+  return state.tokens[state.index - 1] as Token;
 }
 
 function expectToken(state: ParserState, type: TokenType): Token {
-  const token = acceptToken(state, type);
-  if (!token) throw createUnexpectedTokenError(state);
-  return token;
+  if (state.type !== type) throw createUnexpectedTokenError(state);
+  return takeToken(state);
 }
 
 function createUnexpectedTokenError(state: ParserState): ExpressionError {
@@ -78,21 +80,21 @@ function createUnexpectedTokenError(state: ParserState): ExpressionError {
 
 function parseRelation(state: ParserState): SyntaxNode {
   const left = parseSum(state);
-  if (acceptToken(state, 'as')) {
+  if (state.type === 'as') {
+    takeToken(state);
     expectToken(state, 'prefixPercent');
     expectToken(state, 'of');
     return { type: 'binary', operator: 'as', left, right: parseSum(state) };
   }
-  const comparison = acceptToken(state, 'comparison');
-  if (!comparison) return left;
-  const operator = comparison.text as ComparisonOperator;
+  if (state.type !== 'comparison') return left;
+  const operator = takeToken(state).text as ComparisonOperator;
   return { type: 'comparison', operator, left, right: parseSum(state) };
 }
 
 function parseSum(state: ParserState): SyntaxNode {
   let left = parseProduct(state);
-  for (let type = peekType(state); type === '+' || type === '-'; type = peekType(state)) {
-    state.index += 1;
+  for (let { type } = state; type === '+' || type === '-'; { type } = state) {
+    takeToken(state);
     left = { type: 'binary', operator: type, left, right: parseProduct(state) };
   }
   return left;
@@ -100,9 +102,10 @@ function parseSum(state: ParserState): SyntaxNode {
 
 function parseProduct(state: ParserState): SyntaxNode {
   let left = parsePhrase(state);
-  for (let type = peekType(state); type !== undefined; type = peekType(state)) {
-    if (type === '*' || type === '/') state.index += 1;
-    else if (state.isRule || !impliesMultiplication(peekType(state, -1), type)) break;
+  for (let { type } = state; type !== undefined; { type } = state) {
+    if (type === '*' || type === '/') takeToken(state);
+    else if (state.isRule || !impliesMultiplication(state.tokens[state.index - 1]?.type, type))
+      break;
     left = { type: 'binary', operator: type === '/' ? '/' : '*', left, right: parsePhrase(state) };
   }
   return left;
@@ -110,40 +113,54 @@ function parseProduct(state: ParserState): SyntaxNode {
 
 function parsePhrase(state: ParserState): SyntaxNode {
   const left = parseUnary(state);
-  const type = peekType(state);
+  const { type } = state;
   if (type !== 'of' && type !== 'off') return left;
-  state.index += 1;
+  takeToken(state);
   return { type: 'binary', operator: type, left, right: parsePhrase(state) };
 }
 
 function parseUnary(state: ParserState): SyntaxNode {
-  const type = peekType(state);
-  if (type !== '+' && type !== '-' && type !== '√') return parsePower(state);
-  state.index += 1;
-  const operand = parseUnary(state);
-  return type === '+' ? operand : { type: type === '-' ? 'negate' : 'root', operand };
-}
-
-function parsePower(state: ParserState): SyntaxNode {
+  const { type } = state;
+  if (type === '+' || type === '-' || type === '√') {
+    takeToken(state);
+    const operand = parseUnary(state);
+    return type === '+' ? operand : { type: type === '-' ? 'negate' : 'root', operand };
+  }
   const left = parsePercent(state);
-  if (!acceptToken(state, '^')) return left;
+  if (state.type !== '^') return left;
+  takeToken(state);
   return { type: 'binary', operator: '^', left, right: parseUnary(state) };
 }
 
 function parsePercent(state: ParserState): SyntaxNode {
-  if (acceptToken(state, 'prefixPercent')) return { type: 'percent', operand: parsePrimary(state) };
+  if (state.type === 'prefixPercent') {
+    takeToken(state);
+    return { type: 'percent', operand: parsePrimary(state) };
+  }
   let node = parsePrimary(state);
-  while (acceptToken(state, '%')) node = { type: 'percent', operand: node };
+  while (state.type === '%') {
+    takeToken(state);
+    node = { type: 'percent', operand: node };
+  }
   return node;
 }
 
 function parsePrimary(state: ParserState): SyntaxNode {
-  if (peekType(state) === 'number') return { type: 'number', value: parseAmount(state) };
-  if (peekType(state) === '(') return parseBrackets(state);
+  if (state.type === 'number') return { type: 'number', value: parseAmount(state) };
+  if (state.type === '(') return parseBrackets(state);
   const { text: name, position } = expectToken(state, 'name');
-  if (!state.isRule || !acceptToken(state, '(')) return { type: 'variable', name, position };
-  const operands = [parseRelation(state)];
-  while (acceptToken(state, ',')) operands.push(parseRelation(state));
+  return state.isRule
+    ? parseNameInRule(state, name, position)
+    : { type: 'variable', name, position };
+}
+
+function parseNameInRule(state: ParserState, name: string, position: number): SyntaxNode {
+  if (state.type !== '(') return { type: 'variable', name, position };
+  const operands: SyntaxNode[] = [];
+  do {
+    takeToken(state);
+    operands.push(parseRelation(state));
+  } while (state.tokens[state.index]?.type === ',');
   expectToken(state, ')');
   return { type: 'call', name, operands };
 }
@@ -160,15 +177,15 @@ function parseBrackets(state: ParserState): SyntaxNode {
 
 /** Reads `2.5 million`, `5 lakh crore` and sums of descending parts such as `2 crore 50 lakh`. */
 function parseAmount(state: ParserState): Decimal {
-  const numeral = new Decimal(expectToken(state, 'number').text);
+  const numeral = new Decimal(takeToken(state).text);
   let exponent = 0;
-  while (peekType(state) === 'magnitude') {
-    exponent += MAGNITUDE_EXPONENTS[expectToken(state, 'magnitude').text] ?? 0;
+  while (state.type === 'magnitude') {
+    exponent += MAGNITUDE_EXPONENTS[takeToken(state).text] ?? 0;
   }
   if (exponent === 0) return numeral;
   const amount = numeral.shiftedBy(exponent);
   // A trailing number without its own magnitude is refused: 3万5 means 35000, not 30005.
-  if (peekType(state) !== 'number' || peekType(state, 1) !== 'magnitude') return amount;
+  if (state.type !== 'number' || state.tokens[state.index + 1]?.type !== 'magnitude') return amount;
   const error = createUnexpectedTokenError(state);
   const remainder = parseAmount(state);
   if ((remainder.e ?? Infinity) >= exponent) throw error;

@@ -1,5 +1,5 @@
 import type { Locale } from '@/lib/locale';
-import { getNumberFormat } from '@/lib/number-format/conventions';
+import { getNumberFormat, type NumberFormat } from '@/lib/number-format/conventions';
 import { readNumeral } from '@/lib/number-format/read';
 import { normalizeCharacters } from './characters';
 import { getLexicon } from './lexicon';
@@ -8,6 +8,11 @@ import { matchAt, readWord, type VariableNames } from './words';
 
 /** A space groups digits only before exactly three more, and an apostrophe only before a digit. */
 const LOCALIZED_DIGITS = /(?:[\d.,]|'(?=\d)| (?=\d{3}(?!\d)))+/y;
+/** Most numbers: digits and at most the decimal mark, with nothing after that could extend them. */
+const PLAIN_DIGITS: Record<string, RegExp> = {
+  '.': /\d+(?:\.\d*)?(?![\d.,'eE]| \d)/y,
+  ',': /\d+(?:,\d*)?(?![\d.,'eE]| \d)/y,
+};
 const CANONICAL_DIGITS = /[\d.]+/y;
 const CANONICAL_NUMERAL = /^\d*\.?\d*$/;
 const EXPONENT = /e[+-]?\d+/iy;
@@ -24,12 +29,19 @@ interface Scanner {
   tokens: Token[];
   /** Undefined for canonical text. */
   locale: Locale | undefined;
+  format: NumberFormat | undefined;
   variables: VariableNames;
 }
 
 /** Never throws: what cannot be read becomes an `unknown` or `ambiguousNumber` token. */
 export function tokenize(input: string, locale?: Locale, variables = NO_VARIABLES): Token[] {
-  const scanner: Scanner = { text: normalizeCharacters(input), tokens: [], locale, variables };
+  const scanner: Scanner = {
+    text: normalizeCharacters(input),
+    tokens: [],
+    locale,
+    format: locale && getNumberFormat(locale),
+    variables,
+  };
   for (let index = 0; index < input.length;) index += scanToken(scanner, index);
   return scanner.tokens;
 }
@@ -45,11 +57,10 @@ function pushToken(scanner: Scanner, type: TokenType, text: string, position: nu
 
 /** Each `scan` function returns the number of characters that it consumed. */
 function scanToken(scanner: Scanner, index: number): number {
-  const character = scanner.text.charAt(index);
+  const character = scanner.text[index] as string;
+  if (character === ' ') return 1;
   if (isDigit(character)) return scanNumber(scanner, index);
   switch (character) {
-    case ' ':
-      return 1;
     case '*': {
       const isPower = scanner.text[index + 1] === '*' && scanner.locale !== undefined;
       pushToken(scanner, isPower ? '^' : '*', isPower ? '^' : '*', index);
@@ -87,11 +98,18 @@ function startsOfWord(scanner: Scanner, index: number): boolean {
 }
 
 function scanNumber(scanner: Scanner, index: number): number {
-  const { text, locale } = scanner;
-  const digits = matchAt(locale ? LOCALIZED_DIGITS : CANONICAL_DIGITS, text, index) || ',';
-  const numeral = locale ? readNumeral(digits, getNumberFormat(locale)) : readCanonical(digits);
+  const { text, format } = scanner;
+  const decimalMark = format?.decimal ?? '.';
+  const plainDigits = matchAt(PLAIN_DIGITS[decimalMark] as RegExp, text, index);
+  if (plainDigits) {
+    const numeral = decimalMark === '.' ? plainDigits : plainDigits.replace(decimalMark, '.');
+    scanner.tokens.push({ type: 'number', text: numeral, position: index });
+    return plainDigits.length;
+  }
+  const digits = matchAt(format ? LOCALIZED_DIGITS : CANONICAL_DIGITS, text, index) || ',';
+  const numeral = format ? readNumeral(digits, format) : readCanonical(digits);
   if (numeral === undefined) {
-    pushToken(scanner, 'ambiguousNumber', locale ? `"${digits}"` : digits, index);
+    pushToken(scanner, 'ambiguousNumber', format ? `"${digits}"` : digits, index);
     return digits.length;
   }
   const exponent = matchAt(EXPONENT, text, index + digits.length);

@@ -17,7 +17,7 @@ const MAX_COMPOUND_LENGTH = 24;
 
 export function matchAt(pattern: RegExp, text: string, index: number): string {
   pattern.lastIndex = index;
-  return pattern.exec(text)?.[0] ?? '';
+  return pattern.test(text) ? text.slice(index, pattern.lastIndex) : '';
 }
 
 /** Splits a word written without spaces, such as 万的 or "milyonun", into keywords. */
