@@ -1,6 +1,7 @@
 // Expected values are from a month-by-month loop in Python's decimal module.
 import { sum, toDecimal } from '@/lib/decimal';
-import { amortizeLoan } from './amortization';
+import { amortizeEqualPrincipal, amortizeLoan } from './amortization';
+import { getMonthlyRate } from './compounding';
 
 const amortize = (principal, monthCount, overrides = {}) =>
   amortizeLoan({
@@ -40,4 +41,32 @@ test('an interest-only payment leaves the principal for the last month', () => {
   const { instalments } = amortize(1000, 3, { payment: toDecimal(5) });
 
   expect(instalments.map(({ balance }) => balance.toFixed())).toEqual(['1000', '1000', '0']);
+});
+
+test('rounds interest of an exact half cent up: 156,300 × 5.5% ÷ 12 is 716.375', () => {
+  const { instalments } = amortize(156300, 360, { monthlyRate: getMonthlyRate('5.5') });
+
+  expect(instalments[0].interest.toFixed()).toBe('716.38');
+});
+
+describe('equal principal', () => {
+  const amortizeAtOnePercent = (principal, monthCount) =>
+    amortizeEqualPrincipal({
+      principal: toDecimal(principal),
+      monthlyRate: toDecimal('0.01'),
+      monthCount,
+    });
+
+  test('total interest is P·r·(n + 1) / 2', () => {
+    expect(amortizeAtOnePercent('12000', 12).totalInterest.toFixed(2)).toBe('780.00');
+  });
+
+  test('the last instalment takes the rounding remainder', () => {
+    const { instalments } = amortizeAtOnePercent('100', 3);
+    expect(instalments.map(({ principal }) => principal.toFixed(2))).toEqual([
+      '33.33',
+      '33.33',
+      '33.34',
+    ]);
+  });
 });

@@ -1,5 +1,6 @@
-import { ZERO, add, max, multiply, roundMoney, subtract, type Decimal } from '@/lib/decimal';
+import { ZERO, add, divide, min, roundMoney, subtract, type Decimal } from '@/lib/decimal';
 import { getPayment } from './annuity';
+import { getPeriodInterest } from './interest';
 
 export interface Instalment {
   interest: Decimal;
@@ -25,21 +26,44 @@ export interface Amortization {
   totalInterest: Decimal;
 }
 
-/** Works as a lender's statement does: the payment and each month's interest are whole cents. */
-export function amortizeLoan(terms: LoanTerms): Amortization {
-  const { monthlyRate, monthCount, getExtraPayment } = terms;
-  const payment = terms.payment ?? roundMoney(getPayment(terms.principal, monthlyRate, monthCount));
+/** `getPrincipalDue` is limited to the balance, and the last month repays whatever is left. */
+function repayMonthly(
+  { principal: openingBalance, monthlyRate, monthCount }: LoanTerms,
+  getPrincipalDue: (interest: Decimal, month: number) => Decimal,
+): Omit<Amortization, 'payment'> {
   const instalments: Instalment[] = [];
-  let balance = terms.principal;
+  let balance = openingBalance;
   let totalInterest = ZERO;
   for (let month = 1; month <= monthCount && balance.gt(ZERO); month += 1) {
-    const interest = roundMoney(multiply(balance, monthlyRate));
-    const paid = getExtraPayment ? add(payment, getExtraPayment(month)) : payment;
-    const repaid = max(subtract(paid, interest), ZERO);
-    const principal = month === monthCount || repaid.gte(balance) ? balance : repaid;
+    const interest = getPeriodInterest(balance, monthlyRate);
+    const principal =
+      month === monthCount ? balance : min(getPrincipalDue(interest, month), balance);
     balance = subtract(balance, principal);
     totalInterest = add(totalInterest, interest);
     instalments.push({ interest, principal, balance });
   }
-  return { payment, instalments, totalInterest };
+  return { instalments, totalInterest };
+}
+
+/** Works as a lender's statement does: the payment and each month's interest are whole cents. */
+export function amortizeLoan(terms: LoanTerms): Amortization {
+  const { principal, monthlyRate, monthCount, getExtraPayment } = terms;
+  const payment = terms.payment ?? roundMoney(getPayment(principal, monthlyRate, monthCount));
+  const repayment = repayMonthly(terms, (interest, month) => {
+    const paid = getExtraPayment ? add(payment, getExtraPayment(month)) : payment;
+    const principalDue = subtract(paid, interest);
+    return principalDue.isNegative() ? ZERO : principalDue;
+  });
+  return { payment, ...repayment };
+}
+
+/** Repays the same principal each month, so payments fall. `payment` is the first of them. */
+export function amortizeEqualPrincipal(
+  terms: Pick<LoanTerms, 'principal' | 'monthlyRate' | 'monthCount'>,
+): Amortization {
+  const monthlyPrincipal = roundMoney(divide(terms.principal, terms.monthCount));
+  return {
+    payment: add(monthlyPrincipal, getPeriodInterest(terms.principal, terms.monthlyRate)),
+    ...repayMonthly(terms, () => monthlyPrincipal),
+  };
 }

@@ -1,4 +1,5 @@
-import { add, min, multiply, roundMoney, subtract, type Decimal } from '@/lib/decimal';
+import { add, min, subtract, type Decimal } from '@/lib/decimal';
+import { getPeriodInterest } from './interest';
 
 export interface PeriodTerms {
   /** A fraction per period. */
@@ -25,7 +26,7 @@ export function projectIncomeContingentLoan(
   let balance = openingBalance;
   while (periods.length < maxPeriodCount && balance.gt(0)) {
     const terms = getTerms(periods.length);
-    const interest = roundMoney(multiply(balance, terms.rate));
+    const interest = getPeriodInterest(balance, terms.rate);
     const owed = add(balance, interest);
     const repayment = min(terms.repayment, owed);
     balance = subtract(owed, repayment);

@@ -1,4 +1,12 @@
-import { multiply, round, roundMoney, type Decimal } from '@/lib/decimal';
+import {
+  divide,
+  fromPercent,
+  multiply,
+  round,
+  roundMoney,
+  type Decimal,
+  type DecimalValue,
+} from '@/lib/decimal';
 
 const EXACT_DECIMAL_PLACES = 18;
 
@@ -8,4 +16,17 @@ const EXACT_DECIMAL_PLACES = 18;
  */
 export function getPeriodInterest(balance: Decimal, rate: Decimal): Decimal {
   return roundMoney(round(multiply(balance, rate), EXACT_DECIMAL_PLACES));
+}
+
+/** Interest without compounding, for `periodCount` months or other parts of a year. Not rounded. */
+export function getSimpleInterest(
+  amount: DecimalValue,
+  yearlyPercent: DecimalValue,
+  periodCount: DecimalValue,
+  periodsPerYear = 12,
+): Decimal {
+  return divide(
+    multiply(multiply(amount, fromPercent(yearlyPercent)), periodCount),
+    periodsPerYear,
+  );
 }

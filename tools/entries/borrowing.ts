@@ -9,7 +9,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'trending-down-outline',
     accent: 'rose',
     relatedIds: ['credit-card-payoff', 'debt-to-income', 'budget'],
-    load: () => require('@/tools/planning/debtPayoff').default,
+    load: () => require('@/tools/planning/borrowing/debtPayoff').default,
   },
   {
     id: 'credit-card-payoff',
@@ -19,7 +19,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'card-outline',
     accent: 'rose',
     relatedIds: ['debt-payoff', 'budget'],
-    load: () => require('@/tools/planning/creditCardPayoff').default,
+    load: () => require('@/tools/planning/borrowing/creditCardPayoff').default,
   },
   {
     id: 'loan-comparison',
@@ -29,7 +29,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'git-compare-outline',
     accent: 'violet',
     relatedIds: ['true-apr', 'loan', 'refinance'],
-    load: () => require('@/tools/planning/loanComparison').default,
+    load: () => require('@/tools/planning/borrowing/loanComparison').default,
   },
   {
     id: 'early-repayment',
@@ -39,7 +39,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'play-forward-outline',
     accent: 'green',
     relatedIds: ['refinance', 'loan', 'savings-growth'],
-    load: () => require('@/tools/planning/earlyRepayment').default,
+    load: () => require('@/tools/planning/borrowing/earlyRepayment').default,
   },
   {
     id: 'refinance',
@@ -49,7 +49,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'swap-horizontal-outline',
     accent: 'indigo',
     relatedIds: ['early-repayment', 'loan-comparison', 'mortgage'],
-    load: () => require('@/tools/planning/refinance').default,
+    load: () => require('@/tools/planning/borrowing/refinance').default,
   },
   {
     id: 'car-loan-or-lease',
@@ -59,7 +59,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'car-sport-outline',
     accent: 'orange',
     relatedIds: ['loan', 'fuel', 'true-apr'],
-    load: () => require('@/tools/planning/carLoanOrLease').default,
+    load: () => require('@/tools/planning/borrowing/carLoanOrLease').default,
   },
   {
     id: 'true-apr',
@@ -69,7 +69,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'search-outline',
     accent: 'violet',
     relatedIds: ['loan-comparison', 'flat-or-reducing-rate'],
-    load: () => require('@/tools/planning/trueApr').default,
+    load: () => require('@/tools/planning/borrowing/trueApr').default,
   },
   {
     id: 'flat-or-reducing-rate',
@@ -79,7 +79,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'stats-chart-outline',
     accent: 'blue',
     relatedIds: ['true-apr', 'loan'],
-    load: () => require('@/tools/planning/flatOrReducingRate').default,
+    load: () => require('@/tools/planning/borrowing/flatOrReducingRate').default,
   },
   {
     id: 'debt-to-income',
@@ -89,7 +89,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'speedometer-outline',
     accent: 'teal',
     relatedIds: ['home-affordability', 'debt-payoff'],
-    load: () => require('@/tools/planning/debtToIncome').default,
+    load: () => require('@/tools/planning/borrowing/debtToIncome').default,
   },
   {
     id: 'rent-or-buy',
@@ -99,7 +99,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'key-outline',
     accent: 'indigo',
     relatedIds: ['home-affordability', 'mortgage', 'rental-yield'],
-    load: () => require('@/tools/planning/rentOrBuy').default,
+    load: () => require('@/tools/planning/home/rentOrBuy').default,
   },
   {
     id: 'home-affordability',
@@ -109,7 +109,7 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'home-outline',
     accent: 'teal',
     relatedIds: ['mortgage', 'rent-or-buy', 'debt-to-income'],
-    load: () => require('@/tools/planning/homeAffordability').default,
+    load: () => require('@/tools/planning/home/homeAffordability').default,
   },
   {
     id: 'rental-yield',
@@ -119,6 +119,6 @@ export const BORROWING_TOOLS: ToolEntry[] = [
     icon: 'business-outline',
     accent: 'green',
     relatedIds: ['mortgage', 'rent-or-buy'],
-    load: () => require('@/tools/planning/rentalYield').default,
+    load: () => require('@/tools/planning/home/rentalYield').default,
   },
 ];

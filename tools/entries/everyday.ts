@@ -8,7 +8,7 @@ export const EVERYDAY_TOOLS: ToolEntry[] = [
     textKey: 'everydayMoney.tip',
     icon: 'restaurant-outline',
     accent: 'orange',
-    relatedIds: ['discount', 'sales-tax'],
+    relatedIds: ['settle-up', 'discount', 'sales-tax'],
     load: () => require('@/tools/everyday/tip').default,
   },
   {
@@ -44,7 +44,7 @@ export const EVERYDAY_TOOLS: ToolEntry[] = [
     textKey: 'everydayMoney.loan',
     icon: 'cash-outline',
     accent: 'indigo',
-    relatedIds: ['mortgage', 'budget'],
+    relatedIds: ['loan-comparison', 'early-repayment', 'true-apr'],
     load: () => require('@/tools/everyday/loan').default,
   },
   {
@@ -53,7 +53,7 @@ export const EVERYDAY_TOOLS: ToolEntry[] = [
     textKey: 'everydayMoney.mortgage',
     icon: 'home-outline',
     accent: 'indigo',
-    relatedIds: ['loan', 'budget'],
+    relatedIds: ['home-affordability', 'rent-or-buy', 'refinance'],
     load: () => require('@/tools/everyday/mortgage').default,
   },
   {
@@ -62,7 +62,7 @@ export const EVERYDAY_TOOLS: ToolEntry[] = [
     textKey: 'everydayMoney.savingsGrowth',
     icon: 'trending-up-outline',
     accent: 'green',
-    relatedIds: ['emergency-fund', 'budget'],
+    relatedIds: ['savings-goal', 'retirement', 'inflation'],
     load: () => require('@/tools/everyday/savingsGrowth').default,
   },
   {
@@ -71,7 +71,7 @@ export const EVERYDAY_TOOLS: ToolEntry[] = [
     textKey: 'everydayMoney.budget',
     icon: 'pie-chart-outline',
     accent: 'green',
-    relatedIds: ['emergency-fund', 'savings-growth'],
+    relatedIds: ['emergency-fund', 'recurring-costs', 'take-home-pay'],
     load: () => require('@/tools/everyday/budget').default,
   },
   {
@@ -80,7 +80,7 @@ export const EVERYDAY_TOOLS: ToolEntry[] = [
     textKey: 'everydayMoney.emergencyFund',
     icon: 'umbrella-outline',
     accent: 'green',
-    relatedIds: ['budget', 'savings-growth'],
+    relatedIds: ['budget', 'savings-goal', 'life-cover'],
     load: () => require('@/tools/everyday/emergencyFund').default,
   },
   {
@@ -89,7 +89,7 @@ export const EVERYDAY_TOOLS: ToolEntry[] = [
     textKey: 'everydayMoney.breakEven',
     icon: 'analytics-outline',
     accent: 'violet',
-    relatedIds: ['margin'],
+    relatedIds: ['margin', 'freelance-rate'],
     load: () => require('@/tools/everyday/breakEven').default,
   },
   {
@@ -125,7 +125,7 @@ export const EVERYDAY_TOOLS: ToolEntry[] = [
     textKey: 'everydayMeasures.fuel',
     icon: 'car-outline',
     accent: 'orange',
-    relatedIds: ['units', 'tip'],
+    relatedIds: ['car-loan-or-lease', 'settle-up', 'units'],
     load: () => require('@/tools/everyday/fuel').default,
   },
   {
@@ -152,7 +152,7 @@ export const EVERYDAY_TOOLS: ToolEntry[] = [
     textKey: 'everydayMeasures.age',
     icon: 'gift-outline',
     accent: 'rose',
-    relatedIds: ['dates'],
+    relatedIds: ['dates', 'retirement'],
     load: () => require('@/tools/everyday/age').default,
   },
   {

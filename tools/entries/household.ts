@@ -8,8 +8,8 @@ export const HOUSEHOLD_TOOLS: ToolEntry[] = [
     textKey: 'planning.freelanceRate',
     icon: 'laptop-outline',
     accent: 'indigo',
-    relatedIds: ['break-even', 'budget'],
-    load: () => require('@/tools/planning/freelanceRate').default,
+    relatedIds: ['hourly-and-salary', 'break-even', 'budget'],
+    load: () => require('@/tools/planning/household/freelanceRate').default,
   },
   {
     id: 'recurring-costs',
@@ -19,7 +19,7 @@ export const HOUSEHOLD_TOOLS: ToolEntry[] = [
     icon: 'repeat-outline',
     accent: 'rose',
     relatedIds: ['budget', 'electricity-cost'],
-    load: () => require('@/tools/planning/recurringCosts').default,
+    load: () => require('@/tools/planning/household/recurringCosts').default,
   },
   {
     id: 'electricity-cost',
@@ -29,7 +29,7 @@ export const HOUSEHOLD_TOOLS: ToolEntry[] = [
     icon: 'flash-outline',
     accent: 'orange',
     relatedIds: ['recurring-costs', 'budget'],
-    load: () => require('@/tools/planning/electricityCost').default,
+    load: () => require('@/tools/planning/household/electricityCost').default,
   },
   {
     id: 'settle-up',
@@ -39,7 +39,7 @@ export const HOUSEHOLD_TOOLS: ToolEntry[] = [
     icon: 'people-outline',
     accent: 'teal',
     relatedIds: ['tip', 'fuel'],
-    load: () => require('@/tools/planning/settleUp').default,
+    load: () => require('@/tools/planning/household/settleUp').default,
   },
   {
     id: 'life-cover',
@@ -49,6 +49,6 @@ export const HOUSEHOLD_TOOLS: ToolEntry[] = [
     icon: 'shield-checkmark-outline',
     accent: 'blue',
     relatedIds: ['net-worth', 'emergency-fund'],
-    load: () => require('@/tools/planning/lifeCover').default,
+    load: () => require('@/tools/planning/household/lifeCover').default,
   },
 ];

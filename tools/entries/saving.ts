@@ -9,7 +9,7 @@ export const SAVING_TOOLS: ToolEntry[] = [
     icon: 'sunny-outline',
     accent: 'orange',
     relatedIds: ['withdrawal', 'savings-growth', 'inflation'],
-    load: () => require('@/tools/planning/retirement').default,
+    load: () => require('@/tools/planning/saving/retirement').default,
   },
   {
     id: 'savings-goal',
@@ -19,7 +19,7 @@ export const SAVING_TOOLS: ToolEntry[] = [
     icon: 'flag-outline',
     accent: 'green',
     relatedIds: ['savings-growth', 'emergency-fund', 'budget'],
-    load: () => require('@/tools/planning/savingsGoal').default,
+    load: () => require('@/tools/planning/saving/savingsGoal').default,
   },
   {
     id: 'fixed-deposit',
@@ -29,7 +29,7 @@ export const SAVING_TOOLS: ToolEntry[] = [
     icon: 'business-outline',
     accent: 'blue',
     relatedIds: ['recurring-deposit', 'inflation'],
-    load: () => require('@/tools/planning/fixedDeposit').default,
+    load: () => require('@/tools/planning/saving/fixedDeposit').default,
   },
   {
     id: 'recurring-deposit',
@@ -39,7 +39,7 @@ export const SAVING_TOOLS: ToolEntry[] = [
     icon: 'layers-outline',
     accent: 'teal',
     relatedIds: ['fixed-deposit', 'savings-goal'],
-    load: () => require('@/tools/planning/recurringDeposit').default,
+    load: () => require('@/tools/planning/saving/recurringDeposit').default,
   },
   {
     id: 'inflation',
@@ -49,7 +49,7 @@ export const SAVING_TOOLS: ToolEntry[] = [
     icon: 'balloon-outline',
     accent: 'rose',
     relatedIds: ['retirement', 'investment-return'],
-    load: () => require('@/tools/planning/inflation').default,
+    load: () => require('@/tools/planning/saving/inflation').default,
   },
   {
     id: 'investment-return',
@@ -59,7 +59,7 @@ export const SAVING_TOOLS: ToolEntry[] = [
     icon: 'analytics-outline',
     accent: 'green',
     relatedIds: ['cash-flow-return', 'savings-growth'],
-    load: () => require('@/tools/planning/investmentReturn').default,
+    load: () => require('@/tools/planning/saving/investmentReturn').default,
   },
   {
     id: 'cash-flow-return',
@@ -69,7 +69,7 @@ export const SAVING_TOOLS: ToolEntry[] = [
     icon: 'pulse-outline',
     accent: 'violet',
     relatedIds: ['investment-return', 'savings-growth'],
-    load: () => require('@/tools/planning/cashFlowReturn').default,
+    load: () => require('@/tools/planning/saving/cashFlowReturn').default,
   },
   {
     id: 'withdrawal',
@@ -79,7 +79,7 @@ export const SAVING_TOOLS: ToolEntry[] = [
     icon: 'hourglass-outline',
     accent: 'indigo',
     relatedIds: ['retirement', 'inflation'],
-    load: () => require('@/tools/planning/withdrawal').default,
+    load: () => require('@/tools/planning/saving/withdrawal').default,
   },
   {
     id: 'net-worth',
@@ -89,6 +89,6 @@ export const SAVING_TOOLS: ToolEntry[] = [
     icon: 'diamond-outline',
     accent: 'violet',
     relatedIds: ['retirement', 'budget', 'life-cover'],
-    load: () => require('@/tools/planning/netWorth').default,
+    load: () => require('@/tools/planning/saving/netWorth').default,
   },
 ];

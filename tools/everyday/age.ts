@@ -1,8 +1,8 @@
 import { addMonths, countDays, getCalendarSpan } from '@/lib/dates/calendar';
 import { describeSpan } from '@/lib/dates/describe';
 import { asCount, asDate, asMessage, asNumber } from '@/lib/quantity';
+import { createSpanTotals } from '@/tools/everyday/shared/spanBlocks';
 import { dateField, defineTool } from '@/tools/framework';
-import { createSpanTotals } from '@/tools/shared/spanBlocks';
 
 export default defineTool({
   getFields: ({ today }) => ({
@@ -39,7 +39,7 @@ export default defineTool({
           title: 'everydayMeasures.age.nextBirthday',
           figures: [
             {
-              label: 'everydayMeasures.dates.date',
+              label: 'field.date',
               detail: asDate(nextBirthday, 'weekday'),
               value: asDate(nextBirthday),
             },

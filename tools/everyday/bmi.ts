@@ -2,6 +2,8 @@ import { MIN_HEALTHY_BMI, calculateBmi } from '@/lib/bodyMassIndex';
 import { ceil, divide, multiply, subtract, toDecimal, type Decimal } from '@/lib/decimal';
 import { asMessage, asNumber, type Displayable } from '@/lib/quantity';
 import { convertUnit, withUnit, type UnitId } from '@/lib/units';
+import { createBodyFields, readBody, splitIntoParts } from '@/tools/everyday/shared/bodyFields';
+import { createUnitField, toConversion } from '@/tools/everyday/shared/unitFields';
 import {
   defineTool,
   numberField,
@@ -9,8 +11,6 @@ import {
   type Figure,
   type GaugeBlock,
 } from '@/tools/framework';
-import { createBodyFields, readBody, splitIntoParts } from '@/tools/shared/bodyFields';
-import { createUnitField, toConversion } from '@/tools/shared/unitFields';
 
 /** The lowest BMI of each category. */
 type Thresholds = Record<'overweight' | 'obesity', string>;
@@ -52,7 +52,7 @@ function listBands({ overweight, obesity }: Thresholds): GaugeBlock['bands'] {
     {
       upTo: GAUGE_MAX,
       label: 'everydayMeasures.bmi.category.obesity',
-      range: asMessage('everydayMeasures.bmi.orMore', { value: asNumber(obesity, 1) }),
+      range: asMessage('result.orMore', { value: asNumber(obesity, 1) }),
       tone: 'error',
     },
   ];

@@ -16,6 +16,7 @@ import {
   textField,
   type ComparisonRow,
 } from '@/tools/framework';
+import { sumAmounts } from '@/tools/shared/breakdowns';
 
 /** The 50/30/20 guide. */
 const GROUPS = [
@@ -150,7 +151,7 @@ export default defineTool({
   }),
 
   calculateResult({ income, expenses }) {
-    const remainder = subtract(income, sum(expenses.map(({ amount }) => amount)));
+    const remainder = subtract(income, sumAmounts(expenses));
     const rows = expenses
       .filter(({ amount }) => amount.gt(0))
       .map(({ category, name, amount }) => ({

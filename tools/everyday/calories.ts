@@ -2,8 +2,8 @@ import { MIN_HEALTHY_BMI, calculateBmi } from '@/lib/bodyMassIndex';
 import { add, multiply, round, sum, type Decimal } from '@/lib/decimal';
 import { asMessage, asNumber, type Displayable } from '@/lib/quantity';
 import { convertUnit, withUnit } from '@/lib/units';
+import { createBodyFields, readBody } from '@/tools/everyday/shared/bodyFields';
 import { choiceField, defineTool, integerField, type Figure } from '@/tools/framework';
-import { createBodyFields, readBody } from '@/tools/shared/bodyFields';
 
 const ACTIVITY_FACTORS = {
   sedentary: '1.2',
@@ -116,7 +116,14 @@ export default defineTool({
     };
   },
 
-  assumptions: ['everydayMeasures.calories.formula', 'everydayMeasures.body.adultsOnly'],
+  assumptions: [
+    'everydayMeasures.calories.formula',
+    asMessage('everydayMeasures.calories.conventions', {
+      lowest: asNumber(ACTIVITY_FACTORS.sedentary),
+      highest: asNumber(ACTIVITY_FACTORS.veryHigh),
+    }),
+    'everydayMeasures.body.adultsOnly',
+  ],
   sources: [
     {
       title: 'National Library of Medicine: Mifflin et al., 1990',

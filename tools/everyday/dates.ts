@@ -8,6 +8,7 @@ import {
   type Weekend,
 } from '@/lib/dates/workingDays';
 import { asCount, asDate, asMessage, asNumber } from '@/lib/quantity';
+import { createSpanTotals } from '@/tools/everyday/shared/spanBlocks';
 import {
   choiceField,
   dateField,
@@ -17,7 +18,6 @@ import {
   type NumberField,
   type ToolResult,
 } from '@/tools/framework';
-import { createSpanTotals } from '@/tools/shared/spanBlocks';
 
 const MODES = ['difference', 'add', 'subtract'] as const;
 const OFFSET_MODES = ['add', 'subtract'];
@@ -79,7 +79,7 @@ function describeDifference(
 function describeDate(start: string, date: string): ToolResult {
   return {
     headline: {
-      label: 'everydayMeasures.dates.date',
+      label: 'field.date',
       value: asDate(date),
       caption: asDate(date, 'weekday'),
       figures: [

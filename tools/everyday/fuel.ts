@@ -11,6 +11,7 @@ import {
   withUnit,
   type UnitId,
 } from '@/lib/units';
+import { createUnitField, getSelectedId, toConversion } from '@/tools/everyday/shared/unitFields';
 import {
   choiceField,
   defineTool,
@@ -21,7 +22,6 @@ import {
   type FiguresBlock,
   type ToolResult,
 } from '@/tools/framework';
-import { createUnitField, getSelectedId, toConversion } from '@/tools/shared/unitFields';
 
 /** `economyUnit` is kilometres per the first of `supplyUnits`, and `example` is in those units. */
 const ENERGY_SOURCES = {
@@ -55,7 +55,7 @@ function describeEconomy(economy: Decimal, source: EnergySourceId, unitId: UnitI
     .filter((id) => id !== unitId)
     .map((id) => ({ label: getUnitName(id), value: describeIn(id) }));
   return {
-    headline: { label: 'everydayMeasures.fuel.economy', value: describeIn(unitId) },
+    headline: { label: 'measure.category.fuelEconomy', value: describeIn(unitId) },
     blocks: [{ type: 'figures', title: 'everydayMeasures.inOtherUnits', figures }],
   };
 }
@@ -65,7 +65,7 @@ function describeShares(total: Decimal, personCount: number): FiguresBlock {
   const shares = splitEqually(total, personCount).map(String);
   return {
     type: 'figures',
-    title: 'everydayMeasures.fuel.eachPays',
+    title: 'result.eachPersonPays',
     figures: [...new Set(shares)].map((share) => ({
       label: asCount(
         'everydayMeasures.fuel.people',
@@ -92,7 +92,7 @@ export default defineTool({
         label: 'field.mode',
         options: [
           { id: 'cost', label: 'everydayMeasures.fuel.tripCost' },
-          { id: 'economy', label: 'everydayMeasures.fuel.economy' },
+          { id: 'economy', label: 'measure.category.fuelEconomy' },
         ],
         default: 'cost',
       }),
@@ -117,7 +117,7 @@ export default defineTool({
         conversions: { distance: toConversion() },
       }),
       economy: numberField({
-        label: 'everydayMeasures.fuel.economy',
+        label: 'measure.category.fuelEconomy',
         min: '0.1',
         max: '1000',
         example: convertUnit(example.economy, economyUnit, shownEconomyUnit).toFixed(1),

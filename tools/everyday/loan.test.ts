@@ -1,30 +1,18 @@
 import { Decimal } from '@/lib/decimal';
+import { pickOption } from '@/test-support/choices';
 import {
   calculate,
-  createToolContext,
   findBlock,
   getFieldErrors,
   getFigure,
   toDisplayedNumber,
 } from '@/test-support/tools';
-import { selectChoice } from '@/tools/framework/edits';
-import { runTool } from '@/tools/framework/run';
 import loan from './loan';
 
 const listMonthlyRows = (result) =>
   findBlock(result, 'schedule')
     .views[1].listRows()
     .map((row) => row.map(toDisplayedNumber));
-
-function switchTermUnit(entered, unit) {
-  const { fields } = runTool(loan, createToolContext(entered));
-  return selectChoice(
-    entered,
-    fields,
-    fields.find(({ path }) => path === 'termUnit'),
-    unit,
-  );
-}
 
 test.each([
   ['10000', '6', '1', '860.66'],
@@ -63,7 +51,7 @@ test.each([
 });
 
 test.each(['18', '7', '1'])('%s months survive a switch to years and back', (term) => {
-  const inYears = switchTermUnit({ term, termUnit: 'months' }, 'years');
+  const inYears = pickOption(loan, { term, termUnit: 'months' }, 'termUnit', 'years');
 
-  expect(switchTermUnit(inYears, 'months').term).toBe(term);
+  expect(pickOption(loan, inYears, 'termUnit', 'months').term).toBe(term);
 });

@@ -30,7 +30,7 @@ test.each([
   ],
   [
     { cost: '100', price: '80' },
-    { margin: '-25', markup: '-20', loss: '20.00' },
+    { margin: '-25', markup: '-20' },
   ],
   [{ cost: '80', price: '', margin: '-', markup: '25' }, { price: '100.00' }],
 ])('%j gives %j', (entered, expected) => {
@@ -41,6 +41,10 @@ test.each([
     getFigure(result, `everydayMoney.margin.${id}`),
   ]);
   expect(Object.fromEntries(figures)).toEqual(expected);
+});
+
+test('a price below the cost shows a loss', () => {
+  expect(getFigure(calculate(margin, { cost: '100', price: '80' }), 'result.loss')).toBe('20.00');
 });
 
 test.each([

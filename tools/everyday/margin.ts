@@ -119,7 +119,7 @@ export default defineTool({
       value: displayedValues[id],
     });
     const [answerId = 'margin', ...otherIds] = FIELD_IDS.filter((id) => !filledIds.includes(id));
-    const profitLabel = profit.lt(0) ? 'everydayMoney.margin.loss' : 'everydayMoney.margin.profit';
+    const profitLabel = profit.lt(0) ? 'result.loss' : 'everydayMoney.margin.profit';
 
     return {
       headline: {

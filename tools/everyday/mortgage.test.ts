@@ -1,12 +1,5 @@
-import {
-  calculate,
-  createToolContext,
-  findBlock,
-  getFieldErrors,
-  getFigure,
-} from '@/test-support/tools';
-import { selectChoice } from '@/tools/framework/edits';
-import { runTool } from '@/tools/framework/run';
+import { pickOption } from '@/test-support/choices';
+import { calculate, findBlock, getFieldErrors, getFigure } from '@/test-support/tools';
 import mortgage from './mortgage';
 
 // Expected values come from a month-by-month calculation with Python's decimal module.
@@ -20,12 +13,6 @@ const HOME = {
 };
 
 const getMarker = (result) => findBlock(result, 'chart').marker;
-
-function switchDownPaymentUnit(entered, unit) {
-  const { fields } = runTool(mortgage, createToolContext(entered));
-  const choice = fields.find(({ path }) => path === 'downPaymentUnit');
-  return selectChoice(entered, fields, choice, unit);
-}
 
 test.each([
   ['result.monthlyPayment', '2950.44'],
@@ -80,21 +67,23 @@ test('the schedule has one row per month of the term', () => {
 });
 
 test('switching the down payment to an amount converts it', () => {
-  expect(switchDownPaymentUnit(HOME, 'amount').downPayment).toBe('40000');
+  expect(pickOption(mortgage, HOME, 'downPaymentUnit', 'amount').downPayment).toBe('40000');
 });
 
 test('switching the down payment to a percentage converts it', () => {
   const entered = { ...HOME, downPaymentUnit: 'amount', downPayment: '50000' };
 
-  expect(switchDownPaymentUnit(entered, 'percent').downPayment).toBe('12.5');
+  expect(pickOption(mortgage, entered, 'downPaymentUnit', 'percent').downPayment).toBe('12.5');
 });
 
 test('switching the unit without a price clears the down payment', () => {
-  expect(switchDownPaymentUnit({ downPayment: '10' }, 'amount').downPayment).toBeUndefined();
+  expect(
+    pickOption(mortgage, { downPayment: '10' }, 'downPaymentUnit', 'amount').downPayment,
+  ).toBeUndefined();
 });
 
 test('refuses a down payment of the whole price', () => {
   expect(getFieldErrors(mortgage, { ...HOME, downPayment: '100' })).toEqual({
-    downPayment: 'everydayMoney.mortgage.downPaymentTooHigh',
+    downPayment: 'field.error.downPaymentTooHigh',
   });
 });

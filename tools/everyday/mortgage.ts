@@ -6,7 +6,6 @@ import {
   multiply,
   roundMoney,
   subtract,
-  sum,
   toPercent,
   type Decimal,
   type DecimalValue,
@@ -24,6 +23,7 @@ import {
   type ToolContext,
 } from '@/tools/framework';
 import { readForm } from '@/tools/framework/form';
+import { sumAmounts } from '@/tools/shared/breakdowns';
 import { formatElapsedMonths } from '@/tools/shared/charts';
 import { createLoanSchedule, toBalanceSeries } from '@/tools/shared/loanBlocks';
 import { createTermFields, toMonthCount } from '@/tools/shared/loanFields';
@@ -114,7 +114,7 @@ export default defineTool({
     rate: percentField({ label: 'field.yearlyInterestRate', example: '6.5' }),
     ...createTermFields(context, { exampleYears: 30, presetYears: [15, 20, 25, 30] }),
     propertyTax: moneyField({
-      label: 'everydayMoney.mortgage.propertyTax',
+      label: 'field.propertyTax',
       unit: 'period.perYear',
       isOptional: true,
       example: '4800',
@@ -139,7 +139,7 @@ export default defineTool({
     const { price } = inputs;
     const downPayment = getPortionAmount(price, inputs.downPayment, inputs.downPaymentUnit);
     if (downPayment.gte(price)) {
-      return { fieldId: 'downPayment', message: 'everydayMoney.mortgage.downPaymentTooHigh' };
+      return { fieldId: 'downPayment', message: 'field.error.downPaymentTooHigh' };
     }
 
     const loan = subtract(price, downPayment);
@@ -150,7 +150,7 @@ export default defineTool({
     });
     const pmi = calculatePmi(price, loan, inputs.pmiRate ?? ZERO, instalments);
     const addedCosts = [
-      { label: 'everydayMoney.mortgage.propertyTax', amount: toMonthlyAmount(inputs.propertyTax) },
+      { label: 'field.propertyTax', amount: toMonthlyAmount(inputs.propertyTax) },
       { label: 'everydayMoney.mortgage.pmi', amount: pmi?.premium ?? ZERO },
       {
         label: 'everydayMoney.mortgage.homeInsurance',
@@ -158,7 +158,7 @@ export default defineTool({
       },
       { label: 'field.fees', amount: inputs.fees },
     ].filter(({ amount }) => amount.gt(0));
-    const monthlyTotal = add(payment, sum(addedCosts.map(({ amount }) => amount)));
+    const monthlyTotal = add(payment, sumAmounts(addedCosts));
     const paymentAfterPmi =
       pmi && pmi.monthCount < instalments.length ? subtract(monthlyTotal, pmi.premium) : undefined;
 

@@ -19,6 +19,7 @@ import {
   type NumberField,
   type ToolResult,
 } from '@/tools/framework';
+import { getItemName } from '@/tools/shared/itemNames';
 
 const MODES = ['simplify', 'solve', 'divide'] as const;
 const TERM_BOUNDS = { min: '0.000001', max: '1000000000' };
@@ -36,7 +37,7 @@ function joinTerms(terms: Displayable[]): Displayable {
 }
 
 function getPartLabel(index: number): Displayable {
-  return asMessage('everydayMeasures.ratio.part', { number: asNumber(index + 1) });
+  return getItemName('everydayMeasures.ratio.part', index);
 }
 
 function describeParts(parts: Decimal[], values: Displayable[]): FiguresBlock {

@@ -88,11 +88,7 @@ test('the schedule ends on a part year', () => {
 
 test.each([
   ['a term of 1000 years', { term: '1000' }, 'form.error.range'],
-  [
-    'a balance too large to show',
-    { term: '100', rate: '99' },
-    'everydayMoney.savingsGrowth.balanceTooHigh',
-  ],
+  ['a balance too large to show', { term: '100', rate: '99' }, 'field.error.tooLarge'],
 ])('refuses %s', (_, change, expected) => {
   expect(getFieldErrors(savingsGrowth, { ...SIP, ...change })).toEqual({ term: expected });
 });

@@ -20,6 +20,7 @@ import {
   MAX_BALANCE,
   createCompoundingField,
   createGrowthBlocks,
+  createTooLargeConflict,
 } from '@/tools/shared/growth';
 import { createTermFields, toMonthCount } from '@/tools/shared/loanFields';
 
@@ -61,7 +62,7 @@ export default defineTool({
     rate: percentField({ label: 'field.yearlyReturn', example: '7' }),
     ...createTermFields(context, { exampleYears: 10, presetYears: [5, 10, 20, 30] }),
     stepUp: percentField({
-      label: 'everydayMoney.savingsGrowth.stepUp',
+      label: 'field.yearlyDepositRise',
       isOptional: true,
       when: WHEN_DEPOSITING,
     }),
@@ -89,9 +90,7 @@ export default defineTool({
       });
     const { points, final } = projectAtRate(inputs.rate);
     const balance = roundBalance(final);
-    if (balance.gt(MAX_BALANCE)) {
-      return { fieldId: 'term', message: 'everydayMoney.savingsGrowth.balanceTooHigh' };
-    }
+    if (balance.gt(MAX_BALANCE)) return createTooLargeConflict('term');
 
     const paidIn = roundMoney(final.paidIn);
     const growth = subtract(balance, paidIn);

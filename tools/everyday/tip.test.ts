@@ -9,7 +9,7 @@ import tip from './tip';
 
 // Expected values are calculated by hand.
 test('84 with the default 15% between 2 is 48.30 each', () => {
-  expect(getFigure(calculate(tip, { bill: '84' }), 'everydayMoney.tip.eachPays')).toBe('48.30');
+  expect(getFigure(calculate(tip, { bill: '84' }), 'result.eachPersonPays')).toBe('48.30');
 });
 
 test('100 among 3 is one share of 33.34 and two of 33.33', () => {
@@ -27,7 +27,7 @@ test('100 among 3 is one share of 33.34 and two of 33.33', () => {
 test('the headline shows the largest of uneven shares', () => {
   const result = calculate(tip, { bill: '100', tipRate: '0', people: '3' });
 
-  expect(getFigure(result, 'everydayMoney.tip.eachPays')).toBe('33.34');
+  expect(getFigure(result, 'result.eachPersonPays')).toBe('33.34');
 });
 
 test('one person pays the whole total', () => {

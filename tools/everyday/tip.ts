@@ -69,7 +69,7 @@ export default defineTool({
 
     return {
       headline: {
-        label: people.eq(1) ? 'everydayMoney.youPay' : 'everydayMoney.tip.eachPays',
+        label: people.eq(1) ? 'everydayMoney.youPay' : 'result.eachPersonPays',
         value: asMoney(ceil(divide(total, people), 2)),
         caption: isUneven ? 'everydayMoney.tip.unevenShares' : roundingCaption,
         figures: [

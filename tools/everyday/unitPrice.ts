@@ -1,13 +1,7 @@
 import { divide, multiply, subtract, toPercent, type Decimal } from '@/lib/decimal';
-import {
-  asLiteral,
-  asMessage,
-  asMoney,
-  asNumber,
-  asPercent,
-  type Displayable,
-} from '@/lib/quantity';
+import { asLiteral, asMessage, asMoney, asPercent, type Displayable } from '@/lib/quantity';
 import { convertUnit, getPreferredUnits, getUnitSymbol, type UnitId } from '@/lib/units';
+import { createUnitField, getSelectedId, toConversion } from '@/tools/everyday/shared/unitFields';
 import {
   choiceField,
   defineTool,
@@ -19,7 +13,7 @@ import {
   type NumberField,
   type TextField,
 } from '@/tools/framework';
-import { createUnitField, getSelectedId, toConversion } from '@/tools/shared/unitFields';
+import { getItemName } from '@/tools/shared/itemNames';
 
 const MEASURES = ['weight', 'volume', 'count'] as const;
 const WEIGHT_UNITS: UnitId[] = ['gram', 'kilogram', 'ounce', 'pound', 'jin'];
@@ -58,7 +52,7 @@ function getUnitChoices(
 }
 
 function getItemTitle(index: number): Displayable {
-  return asMessage('everydayMeasures.unitPrice.item', { number: asNumber(index + 1) });
+  return getItemName('everydayMeasures.unitPrice.item', index);
 }
 
 function createItemFields(index: number, measure: Measure, region: string): ItemFields {

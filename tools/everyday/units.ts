@@ -11,8 +11,8 @@ import {
   type UnitCategory,
   type UnitId,
 } from '@/lib/units';
+import { getSelectedId } from '@/tools/everyday/shared/unitFields';
 import { choiceField, defineTool, numberField } from '@/tools/framework';
-import { getSelectedId } from '@/tools/shared/unitFields';
 
 const DEFAULT_CATEGORY = 'length';
 const MAX_VALUE = '1000000000000000';

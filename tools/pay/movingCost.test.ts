@@ -37,7 +37,7 @@ test.each(['1260', '1500'])('never pays back with housing of %s', (housing) => {
 });
 
 test('gives a bound for a payback of over a century', () => {
-  expect(getPayback({ 'places.1.housing': '1259.99' }).key).toBe('pay.movingCost.moreThan');
+  expect(getPayback({ 'places.1.housing': '1259.99' }).key).toBe('result.moreThan');
 });
 
 test('taxes each place in its own region', () => {

@@ -21,6 +21,7 @@ import {
   type ToolContext,
 } from '@/tools/framework';
 import { selectByPrefix } from '@/tools/framework/form';
+import { sumAmounts } from '@/tools/shared/breakdowns';
 import { formatElapsedMonths, toMonthlySeries } from '@/tools/shared/charts';
 import { calculatePay, readJurisdiction } from '@/tools/shared/jurisdiction';
 import { createAreaFields, createOptionFields } from '@/tools/shared/jurisdictionFields';
@@ -89,7 +90,7 @@ function describePayback(monthCount: number | undefined): Displayable {
   if (monthCount === undefined) return 'result.never';
   if (monthCount === 0) return 'pay.movingCost.immediately';
   if (monthCount <= MAX_PAYBACK_MONTHS) return asDuration(monthCount);
-  return asMessage('pay.movingCost.moreThan', { duration: asDuration(MAX_PAYBACK_MONTHS) });
+  return asMessage('result.moreThan', { duration: asDuration(MAX_PAYBACK_MONTHS) });
 }
 
 function describeMonthlyChange(monthlyGain: Decimal): Headline['caption'] {
@@ -174,7 +175,7 @@ export default defineRateTableTool({
       label: `pay.movingCost.cost.${id}`,
       amount: inputs[id],
     })).filter(({ amount }) => amount.gt(0));
-    const totalCost = sum(costRows.map(({ amount }) => amount));
+    const totalCost = sumAmounts(costRows);
     const netCost = max(0, subtract(totalCost, inputs.allowance));
     const monthlyGain = subtract(next.leftOver, current.leftOver);
     const paybackMonths = countPaybackMonths(netCost, monthlyGain);

@@ -54,7 +54,7 @@ function findPay(
 
 export default definePayTool({
   getFields: (table, { entered }) => ({
-    ...createPayWithUnitFields(table, entered, { label: 'pay.netToGross.targetNet' }),
+    ...createPayWithUnitFields(table, entered, { label: 'field.targetNetPay' }),
     frequency: createFrequencyField(table),
   }),
 
@@ -65,7 +65,7 @@ export default definePayTool({
     const pay = findPay(jurisdiction, inputs.pay, getPeriodCount(inputs));
     if (!pay) {
       const caption = 'pay.netToGross.unreachableCaption';
-      return { headline: { label, value: 'pay.netToGross.unreachable', caption }, blocks: [] };
+      return { headline: { label, value: 'result.outOfReach', caption }, blocks: [] };
     }
     const year = createPayBreakdown(jurisdiction, pay, { title: 'pay.result.eachYear' });
     const paycheck = createPayBreakdown(jurisdiction, pay, {

@@ -51,7 +51,7 @@ export default definePayTool({
       title: 'pay.result.eachPaycheck',
       periodCount,
       baseline,
-      grossLabel: 'pay.overtimeAfterTax.overtimePay',
+      grossLabel: 'result.overtimePay',
       netLabel: 'result.youReceive',
     });
     const netOvertime = breakdown.total.amount;

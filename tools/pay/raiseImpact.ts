@@ -1,4 +1,4 @@
-import { add, divide, fromPercent, multiply, roundMoney, subtract } from '@/lib/decimal';
+import { add, divide, fromPercent, roundMoney, subtract } from '@/lib/decimal';
 import { asMessage, asMoney } from '@/lib/quantity';
 import { choiceField, percentField } from '@/tools/framework';
 import { calculatePay, getNetGain } from '@/tools/shared/jurisdiction';
@@ -18,6 +18,7 @@ import {
   toAnnualPay,
 } from '@/tools/shared/payFields';
 import { definePayTool } from '@/tools/shared/payTool';
+import { getPercentAmount } from '@/tools/shared/percentOrAmount';
 
 export default definePayTool({
   getFields: (table, { entered }) => ({
@@ -60,9 +61,7 @@ export default definePayTool({
   calculateResult(inputs, jurisdiction) {
     const salary = toAnnualPay(inputs);
     const raise =
-      inputs.mode === 'amount'
-        ? inputs.raiseAmount
-        : roundMoney(multiply(salary, fromPercent(inputs.raisePercent)));
+      inputs.mode === 'amount' ? inputs.raiseAmount : getPercentAmount(salary, inputs.raisePercent);
     const baseline = calculatePay(jurisdiction, salary);
     const pay = calculatePay(jurisdiction, add(salary, raise));
     const netGain = getNetGain(baseline, pay);

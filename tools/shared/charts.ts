@@ -4,17 +4,28 @@ import type { ChartSeries } from '@/tools/framework';
 
 const MAX_POINT_COUNT = 60;
 
-/** `values[i]` is the value after `i × monthsPerValue` months. Long series are thinned. */
+/** `items[i]` is the position after `i × monthsPerItem` months. Long series are thinned. */
+export function sampleSeries<Item>(
+  label: Displayable,
+  items: readonly Item[],
+  getValue: (item: Item) => Decimal,
+  monthsPerItem = 1,
+): ChartSeries {
+  const stride = Math.ceil(items.length / MAX_POINT_COUNT);
+  const points: ChartSeries['points'][number][] = [];
+  items.forEach((item, index) => {
+    const isDrawn = index % stride === 0 || index === items.length - 1;
+    if (isDrawn) points.push({ x: index * monthsPerItem, y: getValue(item) });
+  });
+  return { label, points };
+}
+
 export function toMonthlySeries(
   label: Displayable,
   values: readonly Decimal[],
   monthsPerValue = 1,
 ): ChartSeries {
-  const stride = Math.ceil(values.length / MAX_POINT_COUNT);
-  const points = values
-    .map((y, index) => ({ x: index * monthsPerValue, y }))
-    .filter((_, index) => index % stride === 0 || index === values.length - 1);
-  return { label, points };
+  return sampleSeries(label, values, (value) => value, monthsPerValue);
 }
 
 /** The `formatX` of a chart whose x is months from now. */

@@ -10,6 +10,7 @@ import {
   type ResultBlock,
 } from '@/tools/framework';
 import { formatElapsedMonths } from './charts';
+import { createYearlySchedule } from './schedules';
 
 /** Times a year. */
 export const COMPOUNDING_COUNTS = {
@@ -26,7 +27,7 @@ export const MAX_BALANCE = '1e15';
 
 /** For a result above MAX_BALANCE. */
 export function createTooLargeConflict(fieldId: string): FieldConflict {
-  return { fieldId, message: 'planning.tooLarge' };
+  return { fieldId, message: 'field.error.tooLarge' };
 }
 
 export function createCompoundingField(defaultId: Compounding): ChoiceField<Compounding> {
@@ -74,16 +75,8 @@ export function createGrowthBlocks(
       ],
       formatX: formatElapsedMonths,
     },
-    {
-      type: 'schedule',
-      title: 'result.yearByYear',
-      views: [
-        {
-          label: 'period.yearly',
-          columns: ['result.year', 'result.paidIn', growthLabel, 'result.balance'],
-          listRows: () => points.slice(1).map(toScheduleRow),
-        },
-      ],
-    },
+    createYearlySchedule(['result.year', 'result.paidIn', growthLabel, 'result.balance'], () =>
+      points.slice(1).map(toScheduleRow),
+    ),
   ];
 }

@@ -1,7 +1,7 @@
 import { loadRateTable } from '@/lib/tax';
 import { calculate, createToolContext } from '@/test-support/tools';
-import { fillExample } from '@/tools/framework/run';
 import { PAY_TOOLS } from '@/tools/entries/pay';
+import { fillExample } from '@/tools/framework/run';
 import { createTaxDataSet, listYearNotices } from './jurisdiction';
 import { createOptionFields } from './jurisdictionFields';
 

@@ -1,8 +1,9 @@
-import { sum, type Decimal } from '@/lib/decimal';
+import { add, type Decimal } from '@/lib/decimal';
 import type { Instalment } from '@/lib/finance/amortization';
-import { asMoney, asNumber, type Displayable } from '@/lib/quantity';
+import type { Displayable } from '@/lib/quantity';
 import type { ChartSeries, ScheduleBlock } from '@/tools/framework';
 import { toMonthlySeries } from './charts';
+import { listPeriodRows } from './schedules';
 
 export function toBalanceSeries(
   label: Displayable,
@@ -12,22 +13,26 @@ export function toBalanceSeries(
   return toMonthlySeries(label, [principal, ...instalments.map(({ balance }) => balance)]);
 }
 
-function listScheduleRows(
-  instalments: readonly Instalment[],
-  monthsPerRow: number,
-): Displayable[][] {
-  return Array.from({ length: Math.ceil(instalments.length / monthsPerRow) }, (_, index) => {
-    const period = instalments.slice(index * monthsPerRow, (index + 1) * monthsPerRow);
-    return [
-      asNumber(index + 1),
-      asMoney(sum(period.map(({ principal }) => principal))),
-      asMoney(sum(period.map(({ interest }) => interest))),
-      asMoney(period.at(-1)?.balance ?? 0),
-    ];
+function combineInstalments(
+  left: readonly Instalment[],
+  right: readonly Instalment[],
+): Instalment[] {
+  const [longer, shorter] = left.length >= right.length ? [left, right] : [right, left];
+  return longer.map((instalment, index) => {
+    const other = shorter[index];
+    if (!other) return instalment;
+    return {
+      interest: add(instalment.interest, other.interest),
+      principal: add(instalment.principal, other.principal),
+      balance: add(instalment.balance, other.balance),
+    };
   });
 }
 
-export function createLoanSchedule(instalments: readonly Instalment[]): ScheduleBlock {
+/** Several `loans` are shown as one, month by month. */
+export function createLoanSchedule(...loans: (readonly Instalment[])[]): ScheduleBlock {
+  const listRows = (monthsPerRow: number): Displayable[][] =>
+    listPeriodRows(loans.reduce(combineInstalments), monthsPerRow, ['principal', 'interest']);
   const amountColumns = ['result.principal', 'result.interest', 'result.balance'];
   return {
     type: 'schedule',
@@ -36,12 +41,12 @@ export function createLoanSchedule(instalments: readonly Instalment[]): Schedule
       {
         label: 'period.yearly',
         columns: ['result.year', ...amountColumns],
-        listRows: () => listScheduleRows(instalments, 12),
+        listRows: () => listRows(12),
       },
       {
         label: 'period.monthly',
         columns: ['result.month', ...amountColumns],
-        listRows: () => listScheduleRows(instalments, 1),
+        listRows: () => listRows(1),
       },
     ],
   };

@@ -1,5 +1,5 @@
 /** Result blocks that show where pay goes. */
-import { ZERO, divide, roundMoney, subtract, sum, toPercent, type Decimal } from '@/lib/decimal';
+import { ZERO, divide, roundMoney, subtract, toPercent, type Decimal } from '@/lib/decimal';
 import { allocateMoney } from '@/lib/finance/allocation';
 import { asMessage, asMoney, asPercent, type Displayable } from '@/lib/quantity';
 import type { BracketSlice } from '@/lib/rules/brackets';
@@ -7,6 +7,7 @@ import type { RateTable } from '@/lib/tax';
 import type { TaxLineKind } from '@/lib/tax/schema';
 import type { PayLine } from '@/lib/tax/takeHomePay';
 import type { BreakdownBlock, ComparisonBlock, Figure, NoticeBlock } from '@/tools/framework';
+import { sumAmounts } from './breakdowns';
 import type { Jurisdiction, Pay } from './jurisdiction';
 import { describeLine } from './taxText';
 
@@ -59,7 +60,7 @@ export function createPayBreakdown(
     }))
     .filter(({ amount }) => !amount.isZero());
   const gross = toPeriodAmount(pay.grossAnnual, baseline?.grossAnnual ?? ZERO);
-  const net = subtract(gross, sum(rows.map(({ amount }) => amount)));
+  const net = subtract(gross, sumAmounts(rows));
   return {
     type: 'breakdown',
     title,

@@ -1,5 +1,5 @@
 /** For a number field that takes either a percentage of a price or an amount of money. */
-import { fromPercent, multiply, roundMoney, type Decimal } from '@/lib/decimal';
+import { fromPercent, multiply, roundMoney, type Decimal, type DecimalValue } from '@/lib/decimal';
 import { asLiteral } from '@/lib/quantity';
 import { choiceField, type ChoiceField } from '@/tools/framework';
 
@@ -20,7 +20,7 @@ export function createPortionUnitField(
 }
 
 /** `percent` of `base`, in whole cents. */
-export function getPercentAmount(base: Decimal, percent: Decimal): Decimal {
+export function getPercentAmount(base: DecimalValue, percent: DecimalValue): Decimal {
   return roundMoney(multiply(base, fromPercent(percent)));
 }
 

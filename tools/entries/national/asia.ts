@@ -10,7 +10,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     icon: 'git-compare-outline',
     accent: 'indigo',
     usesRateTable: true,
-    relatedIds: ['in-hra', 'in-ctc'],
+    relatedIds: ['in-hra', 'in-ctc', 'take-home-pay'],
     load: () => require('@/tools/national/in/taxRegime').default,
   },
   {
@@ -22,7 +22,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     icon: 'wallet-outline',
     accent: 'green',
     usesRateTable: true,
-    relatedIds: ['in-tax-regime', 'in-epf', 'in-gratuity'],
+    relatedIds: ['in-tax-regime', 'in-epf', 'take-home-pay'],
     load: () => require('@/tools/national/in/ctc').default,
   },
   {
@@ -44,7 +44,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     textKey: 'asia.gratuity',
     icon: 'ribbon-outline',
     accent: 'orange',
-    relatedIds: ['in-epf', 'in-ctc'],
+    relatedIds: ['in-epf', 'in-ctc', 'take-home-pay'],
     load: () => require('@/tools/national/in/gratuity').default,
   },
   {
@@ -122,7 +122,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     icon: 'gift-outline',
     accent: 'rose',
     usesRateTable: true,
-    relatedIds: ['cn-combined-mortgage', 'savings-growth'],
+    relatedIds: ['take-home-pay', 'savings-growth'],
     load: () => require('@/tools/national/cn/yearEndBonus').default,
   },
   {
@@ -144,7 +144,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     textKey: 'asia.thr',
     icon: 'gift-outline',
     accent: 'green',
-    relatedIds: ['id-overtime', 'id-severance'],
+    relatedIds: ['id-overtime', 'id-severance', 'take-home-pay'],
     load: () => require('@/tools/national/id/thr').default,
   },
   {
@@ -155,7 +155,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     textKey: 'asia.severance',
     icon: 'exit-outline',
     accent: 'graphite',
-    relatedIds: ['id-thr', 'emergency-fund'],
+    relatedIds: ['id-thr', 'emergency-fund', 'take-home-pay'],
     load: () => require('@/tools/national/id/severance').default,
   },
   {
@@ -166,7 +166,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     textKey: 'asia.overtime',
     icon: 'time-outline',
     accent: 'orange',
-    relatedIds: ['id-thr', 'budget'],
+    relatedIds: ['id-thr', 'budget', 'take-home-pay'],
     load: () => require('@/tools/national/id/overtime').default,
   },
   {
@@ -178,7 +178,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     icon: 'leaf-outline',
     accent: 'green',
     usesRateTable: true,
-    relatedIds: ['savings-growth', 'budget'],
+    relatedIds: ['take-home-pay', 'recurring-deposit'],
     load: () => require('@/tools/national/bd/investmentRebate').default,
   },
   {
@@ -189,7 +189,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     textKey: 'asia.thirteenthMonth',
     icon: 'gift-outline',
     accent: 'rose',
-    relatedIds: ['budget', 'savings-growth'],
+    relatedIds: ['budget', 'savings-growth', 'take-home-pay'],
     load: () => require('@/tools/national/ph/thirteenthMonth').default,
   },
   {
@@ -200,7 +200,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     textKey: 'asia.aeEndOfService',
     icon: 'ribbon-outline',
     accent: 'teal',
-    relatedIds: ['emergency-fund', 'savings-growth'],
+    relatedIds: ['emergency-fund', 'savings-growth', 'take-home-pay'],
     load: () => require('@/tools/national/ae/endOfService').default,
   },
   {
@@ -211,7 +211,7 @@ export const ASIAN_TOOLS: ToolEntry[] = [
     textKey: 'asia.saEndOfService',
     icon: 'ribbon-outline',
     accent: 'green',
-    relatedIds: ['emergency-fund', 'savings-growth'],
+    relatedIds: ['emergency-fund', 'savings-growth', 'take-home-pay'],
     load: () => require('@/tools/national/sa/endOfService').default,
   },
 ];

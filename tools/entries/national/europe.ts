@@ -20,7 +20,8 @@ export const EUROPEAN_TOOLS: ToolEntry[] = [
     textKey: 'europe.deCommuterAllowance',
     icon: 'train-outline',
     accent: 'teal',
-    relatedIds: ['fuel', 'de-investment-tax'],
+    usesRateTable: true,
+    relatedIds: ['fuel', 'take-home-pay'],
     load: () => require('@/tools/national/de/commuterAllowance').default,
   },
   {
@@ -42,7 +43,8 @@ export const EUROPEAN_TOOLS: ToolEntry[] = [
     textKey: 'europe.deParentalAllowance',
     icon: 'happy-outline',
     accent: 'rose',
-    relatedIds: ['budget', 'emergency-fund'],
+    usesRateTable: true,
+    relatedIds: ['take-home-pay', 'budget', 'emergency-fund'],
     load: () => require('@/tools/national/de/parentalAllowance').default,
   },
   {
@@ -64,7 +66,7 @@ export const EUROPEAN_TOOLS: ToolEntry[] = [
     textKey: 'europe.frSeverance',
     icon: 'exit-outline',
     accent: 'orange',
-    relatedIds: ['emergency-fund', 'budget'],
+    relatedIds: ['emergency-fund', 'budget', 'take-home-pay'],
     load: () => require('@/tools/national/fr/severance').default,
   },
   {
@@ -86,7 +88,7 @@ export const EUROPEAN_TOOLS: ToolEntry[] = [
     textKey: 'europe.esSeverance',
     icon: 'exit-outline',
     accent: 'orange',
-    relatedIds: ['es-unemployment-benefit', 'emergency-fund'],
+    relatedIds: ['es-unemployment-benefit', 'emergency-fund', 'take-home-pay'],
     load: () => require('@/tools/national/es/severance').default,
   },
   {
@@ -97,7 +99,7 @@ export const EUROPEAN_TOOLS: ToolEntry[] = [
     textKey: 'europe.esUnemploymentBenefit',
     icon: 'umbrella-outline',
     accent: 'teal',
-    relatedIds: ['es-severance', 'budget'],
+    relatedIds: ['es-severance', 'budget', 'take-home-pay'],
     load: () => require('@/tools/national/es/unemploymentBenefit').default,
   },
   {
@@ -119,7 +121,8 @@ export const EUROPEAN_TOOLS: ToolEntry[] = [
     textKey: 'europe.itTfr',
     icon: 'briefcase-outline',
     accent: 'indigo',
-    relatedIds: ['it-tredicesima', 'savings-growth'],
+    usesRateTable: true,
+    relatedIds: ['it-tredicesima', 'savings-growth', 'take-home-pay'],
     load: () => require('@/tools/national/it/tfr').default,
   },
   {
@@ -130,7 +133,8 @@ export const EUROPEAN_TOOLS: ToolEntry[] = [
     textKey: 'europe.itTredicesima',
     icon: 'gift-outline',
     accent: 'rose',
-    relatedIds: ['it-tfr', 'budget'],
+    usesRateTable: true,
+    relatedIds: ['it-tfr', 'budget', 'take-home-pay'],
     load: () => require('@/tools/national/it/tredicesima').default,
   },
   {
@@ -152,7 +156,7 @@ export const EUROPEAN_TOOLS: ToolEntry[] = [
     textKey: 'europe.plSickPay',
     icon: 'medkit-outline',
     accent: 'rose',
-    relatedIds: ['emergency-fund', 'budget'],
+    relatedIds: ['emergency-fund', 'budget', 'take-home-pay'],
     load: () => require('@/tools/national/pl/sickPay').default,
   },
   {
@@ -163,7 +167,7 @@ export const EUROPEAN_TOOLS: ToolEntry[] = [
     textKey: 'europe.trSeverance',
     icon: 'exit-outline',
     accent: 'orange',
-    relatedIds: ['tr-notice-pay', 'tr-deposit'],
+    relatedIds: ['tr-notice-pay', 'tr-deposit', 'take-home-pay'],
     load: () => require('@/tools/national/tr/severance').default,
   },
   {
@@ -174,7 +178,8 @@ export const EUROPEAN_TOOLS: ToolEntry[] = [
     textKey: 'europe.trNoticePay',
     icon: 'hourglass-outline',
     accent: 'indigo',
-    relatedIds: ['tr-severance', 'emergency-fund'],
+    usesRateTable: true,
+    relatedIds: ['tr-severance', 'emergency-fund', 'take-home-pay'],
     load: () => require('@/tools/national/tr/noticePay').default,
   },
   {

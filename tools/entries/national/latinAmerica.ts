@@ -22,7 +22,7 @@ export const LATIN_AMERICAN_TOOLS: ToolEntry[] = [
     icon: 'sunny-outline',
     accent: 'orange',
     usesRateTable: true,
-    relatedIds: ['br-thirteenth-salary', 'br-termination-pay'],
+    relatedIds: ['br-thirteenth-salary', 'br-termination-pay', 'take-home-pay'],
     load: () => require('@/tools/national/br/holidayPay').default,
   },
   {
@@ -34,7 +34,7 @@ export const LATIN_AMERICAN_TOOLS: ToolEntry[] = [
     icon: 'exit-outline',
     accent: 'rose',
     usesRateTable: true,
-    relatedIds: ['br-fgts', 'emergency-fund'],
+    relatedIds: ['br-fgts', 'emergency-fund', 'take-home-pay'],
     load: () => require('@/tools/national/br/terminationPay').default,
   },
   {
@@ -56,7 +56,7 @@ export const LATIN_AMERICAN_TOOLS: ToolEntry[] = [
     textKey: 'latinAmerica.brLoan',
     icon: 'git-compare-outline',
     accent: 'blue',
-    relatedIds: ['loan', 'mortgage'],
+    relatedIds: ['loan', 'mortgage', 'early-repayment'],
     load: () => require('@/tools/national/br/sacOrPrice').default,
   },
   {
@@ -80,7 +80,7 @@ export const LATIN_AMERICAN_TOOLS: ToolEntry[] = [
     icon: 'exit-outline',
     accent: 'rose',
     usesRateTable: true,
-    relatedIds: ['mx-aguinaldo', 'emergency-fund'],
+    relatedIds: ['mx-aguinaldo', 'emergency-fund', 'take-home-pay'],
     load: () => require('@/tools/national/mx/finiquito').default,
   },
   {
@@ -125,7 +125,7 @@ export const LATIN_AMERICAN_TOOLS: ToolEntry[] = [
     textKey: 'latinAmerica.peCts',
     icon: 'shield-checkmark-outline',
     accent: 'teal',
-    relatedIds: ['pe-gratificacion', 'emergency-fund'],
+    relatedIds: ['pe-gratificacion', 'emergency-fund', 'take-home-pay'],
     load: () => require('@/tools/national/pe/cts').default,
   },
 ];

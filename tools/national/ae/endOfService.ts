@@ -1,14 +1,15 @@
 import data from '@/data/national/ae/endOfService.json';
 import { describeSpan } from '@/lib/dates/describe';
-import { divide, min, multiply, sum } from '@/lib/decimal';
+import { divide, min, multiply } from '@/lib/decimal';
 import { asCount, asDuration, asMessage, asMoney } from '@/lib/quantity';
 import { defineTool, moneyField } from '@/tools/framework';
+import { createEmploymentFields } from '@/tools/national/shared/employment';
 import {
   UNPAID_DAYS_FIELD,
   listAccrualRows,
   measurePaidService,
-} from '@/tools/shared/endOfService';
-import { createEmploymentFields } from '@/tools/shared/employmentPeriod';
+} from '@/tools/national/shared/endOfService';
+import { sumAmounts } from '@/tools/shared/breakdowns';
 
 export default defineTool({
   getFields: ({ today }) => ({
@@ -26,10 +27,10 @@ export default defineTool({
     const service = measurePaidService(inputs);
     if ('fieldId' in service) return service;
     const label = 'asia.endOfService.title';
-    const serviceFigure = { label: 'asia.result.service', value: describeSpan(service.span) };
+    const serviceFigure = { label: 'result.lengthOfService', value: describeSpan(service.span) };
     if (service.span.years < data.minimumYears) {
       const duration = asCount('common.years', data.minimumYears);
-      const caption = asMessage('asia.result.minimumService', { duration });
+      const caption = asMessage('result.serviceTooShort', { duration });
       return {
         headline: { label, value: 'result.notEligible', caption, figures: [serviceFigure] },
         blocks: [],
@@ -37,7 +38,7 @@ export default defineTool({
     }
     const dailyPay = divide(inputs.basic, data.daysPerMonth);
     const rows = listAccrualRows(service, data.accrualBrackets, dailyPay);
-    const accrued = sum(rows.map(({ amount }) => amount));
+    const accrued = sumAmounts(rows);
     const ceiling = multiply(inputs.basic, data.ceilingMonths);
 
     return {

@@ -1,4 +1,4 @@
-import rules from '@/data/national/ar/aguinaldo.json';
+import data from '@/data/national/ar/aguinaldo.json';
 import { addDays, addMonths, countDays } from '@/lib/dates/calendar';
 import {
   fromPercent,
@@ -11,11 +11,10 @@ import {
 } from '@/lib/decimal';
 import { asLiteral, asMessage, asMoney } from '@/lib/quantity';
 import { dateField, defineTool, toggleField, type BreakdownRow } from '@/tools/framework';
-import { END_BEFORE_START } from '@/tools/shared/employmentPeriod';
-import { createMonthlySalaryField, prorate } from '@/tools/shared/payslip';
-import { createLineScope } from '@/tools/shared/rateTableLines';
-import { requireRateTable } from '@/tools/shared/taxLines';
-import { createNetBreakdown } from '@/tools/shared/totalledBreakdowns';
+import { END_BEFORE_START } from '@/tools/national/shared/employment';
+import { createMonthlySalaryField, prorate } from '@/tools/national/shared/payslip';
+import { createLineScope, requireRateTable } from '@/tools/national/shared/rateTable';
+import { createNetBreakdown } from '@/tools/shared/breakdowns';
 
 function getHalfYearStart(date: string): string {
   return `${date.slice(0, 4)}-${date.slice(5) < '07-01' ? '01' : '07'}-01`;
@@ -66,9 +65,9 @@ export default defineTool({
     const daysWorked = countDays(startDate, endDate) + 1;
     const daysInPeriod = countDays(getHalfYearStart(startDate), getHalfYearEnd(startDate)) + 1;
     const toAguinaldo = (monthlyAmount: DecimalValue): Decimal =>
-      prorate(multiply(monthlyAmount, fromPercent(rules.salaryPercent)), daysWorked, daysInPeriod);
+      prorate(multiply(monthlyAmount, fromPercent(data.salaryPercent)), daysWorked, daysInPeriod);
     const gross = toAguinaldo(salary);
-    const ceiling = toAguinaldo(rules.monthlyContributionCeiling);
+    const ceiling = toAguinaldo(data.monthlyContributionCeiling);
     const deductions = createNetBreakdown(
       { label: 'field.grossPay', amount: gross },
       listContributions(min(gross, ceiling), today),
@@ -82,7 +81,7 @@ export default defineTool({
         caption: 'latinAmerica.arAguinaldo.caption',
         figures: [
           { label: 'field.grossPay', value: asMoney(gross) },
-          { label: 'latinAmerica.deductions', value: asMoney(subtract(gross, net)) },
+          { label: 'pay.result.deductions', value: asMoney(subtract(gross, net)) },
         ],
       },
       blocks: [
@@ -98,5 +97,5 @@ export default defineTool({
 
   assumptions: ['latinAmerica.arAguinaldo.assumption'],
   sources: [],
-  getDataSet: () => rules,
+  getDataSet: () => data,
 });

@@ -17,8 +17,8 @@ import { asCount, asMessage, asMoney } from '@/lib/quantity';
 import { createScope } from '@/lib/rules/scope';
 import type { RateTable } from '@/lib/tax';
 import { defineTool, moneyField, percentField } from '@/tools/framework';
-import { createStudentLoanBlocks } from '@/tools/shared/studentLoanBlocks';
-import { requireRateTable } from '@/tools/shared/taxLines';
+import { requireRateTable } from '@/tools/national/shared/rateTable';
+import { createStudentLoanBlocks } from '@/tools/national/shared/studentLoanBlocks';
 
 const MAX_YEAR_COUNT = 50;
 

@@ -3,13 +3,14 @@ import { ZERO, add, clamp, min, multiply, roundMoney, subtract, type Decimal } f
 import { asMessage, asMoney } from '@/lib/quantity';
 import { calculateTakeHomePay } from '@/lib/tax';
 import { defineTool, moneyField } from '@/tools/framework';
-import { createLimitConflict, requireRateTable } from '@/tools/shared/taxLines';
+import { createLimitConflict } from '@/tools/national/shared/limits';
+import { requireRateTable } from '@/tools/national/shared/rateTable';
 import {
-  RETIREMENT_AGE_CONFLICT,
   createCareerFields,
   describeWorkplacePension,
   type Contributions,
-} from '@/tools/shared/workplacePension';
+} from '@/tools/national/shared/workplacePension';
+import { RETIREMENT_AGE_CONFLICT } from '@/tools/shared/ages';
 
 function getGuarantee(salary: Decimal): Decimal {
   return roundMoney(multiply(min(salary, data.maxContributionBase), data.guaranteeRate));

@@ -1,5 +1,5 @@
 import data from '@/data/national/bd/investmentRebate.json';
-import { divide, fromPercent, max, min, subtract, sum, toDecimal } from '@/lib/decimal';
+import { divide, fromPercent, max, min, subtract, sum } from '@/lib/decimal';
 import { asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { calculateTakeHomePay } from '@/lib/tax';
 import {
@@ -9,8 +9,8 @@ import {
   toggleField,
   type NumberField,
 } from '@/tools/framework';
+import { getLineAmount, requireRateTable } from '@/tools/national/shared/rateTable';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { getLineAmount, requireRateTable } from '@/tools/shared/taxLines';
 
 function createLimitedField(label: string, limit: number, example: string): NumberField {
   const hint = asMessage('asia.investmentRebate.limitHint', {
@@ -58,8 +58,8 @@ export default defineTool({
       otherInvestments,
     ]);
     const taxableIncome = getLineAmount(pay, 'taxableIncome');
-    const incomeLimit = getPercentAmount(taxableIncome, toDecimal(data.incomePercent));
-    const investmentLimit = getPercentAmount(investment, toDecimal(data.investmentPercent));
+    const incomeLimit = getPercentAmount(taxableIncome, data.incomePercent);
+    const investmentLimit = getPercentAmount(investment, data.investmentPercent);
     const taxAboveMinimum = max(subtract(pay.incomeTax, data.minimumTax), 0);
     const maxSaving = min(min(incomeLimit, data.maxRebate), taxAboveMinimum);
     const saving = min(investmentLimit, maxSaving);

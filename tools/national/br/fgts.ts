@@ -1,4 +1,4 @@
-import rules from '@/data/national/br/fgts.json';
+import data from '@/data/national/br/fgts.json';
 import holidayRules from '@/data/national/br/holidayPay.json';
 import { add, roundMoney, subtract, sum, toDecimal } from '@/lib/decimal';
 import { getMonthlyRate } from '@/lib/finance/compounding';
@@ -6,9 +6,9 @@ import { projectSavings } from '@/lib/finance/savings';
 import { asDuration, asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { sliceByBrackets, sumSlices } from '@/lib/rules/brackets';
 import { defineTool, moneyField, percentField } from '@/tools/framework';
+import { createMonthlySalaryField, prorate } from '@/tools/national/shared/payslip';
 import { formatElapsedMonths, toMonthlySeries } from '@/tools/shared/charts';
 import { createTermFields, toMonthCount } from '@/tools/shared/loanFields';
-import { createMonthlySalaryField, prorate } from '@/tools/shared/payslip';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
 
 export default defineTool({
@@ -19,10 +19,10 @@ export default defineTool({
     yearlyReturn: percentField({
       label: 'field.yearlyReturn',
       hint: asMessage('latinAmerica.brFgts.returnHint', {
-        rate: asPercent(rules.yearlyInterestPercent),
+        rate: asPercent(data.yearlyInterestPercent),
       }),
       max: '20',
-      default: String(rules.yearlyInterestPercent),
+      default: String(data.yearlyInterestPercent),
       isAdvanced: true,
     }),
   }),
@@ -30,7 +30,7 @@ export default defineTool({
   calculateResult(inputs) {
     const { salary, openingBalance } = inputs;
     const monthCount = toMonthCount(inputs);
-    const depositPercent = toDecimal(rules.depositPercent);
+    const depositPercent = toDecimal(data.depositPercent);
     const monthlyDeposit = getPercentAmount(salary, depositPercent);
     const thirteenthAndHolidayBonus = add(salary, prorate(salary, 1, holidayRules.bonusDivisor));
     const yearEndDeposit = add(
@@ -68,16 +68,14 @@ export default defineTool({
             {
               label: 'latinAmerica.brFgts.penalty',
               detail: 'latinAmerica.brFgts.penaltyDetail',
-              value: asMoney(
-                getPercentAmount(finalBalance, toDecimal(rules.dismissalPenaltyPercent)),
-              ),
+              value: asMoney(getPercentAmount(finalBalance, data.dismissalPenaltyPercent)),
             },
             {
               label: 'latinAmerica.brFgts.birthdayWithdrawal',
               detail: 'latinAmerica.brFgts.birthdayDetail',
               value: asMoney(
                 roundMoney(
-                  sumSlices(sliceByBrackets(finalBalance, rules.birthdayWithdrawalBrackets)),
+                  sumSlices(sliceByBrackets(finalBalance, data.birthdayWithdrawalBrackets)),
                 ),
               ),
             },
@@ -105,5 +103,5 @@ export default defineTool({
 
   assumptions: ['latinAmerica.brFgts.assumption', 'latinAmerica.brFgts.penaltyAssumption'],
   sources: [],
-  getDataSet: () => rules,
+  getDataSet: () => data,
 });

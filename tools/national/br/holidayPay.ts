@@ -1,11 +1,10 @@
-import rules from '@/data/national/br/holidayPay.json';
+import data from '@/data/national/br/holidayPay.json';
 import { add, subtract } from '@/lib/decimal';
 import { asCount, asMessage, asMoney } from '@/lib/quantity';
 import { defineTool, integerField } from '@/tools/framework';
-import { createMonthlySalaryField, prorate } from '@/tools/shared/payslip';
-import { combineWithRateTable } from '@/tools/shared/rateTableLines';
-import { requireRateTable } from '@/tools/shared/taxLines';
-import { createNetBreakdown, createSumBreakdown } from '@/tools/shared/totalledBreakdowns';
+import { createMonthlySalaryField, prorate } from '@/tools/national/shared/payslip';
+import { combineWithRateTable, requireRateTable } from '@/tools/national/shared/rateTable';
+import { createNetBreakdown, createSumBreakdown } from '@/tools/shared/breakdowns';
 import { DEPENDANTS_FIELD, calculateWithholding, listWithholdingRows } from './withholding';
 
 export default defineTool({
@@ -14,13 +13,13 @@ export default defineTool({
     daysTaken: integerField({
       label: 'latinAmerica.brHoliday.daysTaken',
       min: '1',
-      max: String(rules.daysPerYear),
-      default: String(rules.daysPerYear),
+      max: String(data.daysPerYear),
+      default: String(data.daysPerYear),
       isHalfWidth: true,
     }),
     daysSold: integerField({
       label: 'latinAmerica.brHoliday.daysSold',
-      max: String(rules.maxDaysSold),
+      max: String(data.maxDaysSold),
       isOptional: true,
       isHalfWidth: true,
     }),
@@ -28,17 +27,17 @@ export default defineTool({
   }),
 
   calculateResult({ salary, daysTaken, daysSold, dependants }, { today }) {
-    if (add(daysTaken, daysSold).gt(rules.daysPerYear)) {
-      const days = asCount('common.days', rules.daysPerYear);
+    if (add(daysTaken, daysSold).gt(data.daysPerYear)) {
+      const days = asCount('common.days', data.daysPerYear);
       return {
         fieldId: 'daysTaken',
         message: asMessage('latinAmerica.brHoliday.tooManyDays', { days }),
       };
     }
-    const takenPay = prorate(salary, daysTaken, rules.daysInMonth);
-    const soldPay = prorate(salary, daysSold, rules.daysInMonth);
-    const takenBonus = prorate(takenPay, 1, rules.bonusDivisor);
-    const bonus = add(takenBonus, prorate(soldPay, 1, rules.bonusDivisor));
+    const takenPay = prorate(salary, daysTaken, data.daysInMonth);
+    const soldPay = prorate(salary, daysSold, data.daysInMonth);
+    const takenBonus = prorate(takenPay, 1, data.bonusDivisor);
+    const bonus = add(takenBonus, prorate(soldPay, 1, data.bonusDivisor));
     const earnings = createSumBreakdown('result.total', [
       { label: 'result.holidayPay', detail: asCount('common.days', daysTaken), amount: takenPay },
       {
@@ -78,5 +77,5 @@ export default defineTool({
 
   assumptions: ['latinAmerica.brHoliday.assumption', 'latinAmerica.brHoliday.soldAssumption'],
   sources: [],
-  getDataSet: ({ today }) => combineWithRateTable(rules, requireRateTable('BR', today)),
+  getDataSet: ({ today }) => combineWithRateTable(data, requireRateTable('BR', today)),
 });

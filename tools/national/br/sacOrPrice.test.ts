@@ -5,7 +5,7 @@ import sacOrPrice from './sacOrPrice';
 const LOAN = { principal: '10000', rate: '10', ratePeriod: 'month', term: '4', termUnit: 'months' };
 
 test('SAC starts with the higher payment', () => {
-  expect(getFigure(calculate(sacOrPrice, LOAN), 'latinAmerica.brLoan.firstPayment')).toEqual([
+  expect(getFigure(calculate(sacOrPrice, LOAN), 'result.firstPayment')).toEqual([
     '3500.00',
     '3154.71',
   ]);
@@ -18,7 +18,7 @@ test('SAC saves the difference from its interest of 2,500', () => {
 test('a yearly rate is effective, as calculated with Python decimal', () => {
   const result = calculate(sacOrPrice, { principal: '300000', rate: '11.5', term: '30' });
 
-  expect(getFigure(result, 'latinAmerica.brLoan.firstPayment')[0]).toBe('3567.07');
+  expect(getFigure(result, 'result.firstPayment')[0]).toBe('3567.07');
 });
 
 test('neither system saves interest at 0%', () => {

@@ -1,7 +1,11 @@
 import { ZERO, add, fromPercent, subtract, type Decimal } from '@/lib/decimal';
-import { amortizeLoan, type Amortization, type Instalment } from '@/lib/finance/amortization';
+import {
+  amortizeEqualPrincipal,
+  amortizeLoan,
+  type Amortization,
+  type Instalment,
+} from '@/lib/finance/amortization';
 import { getMonthlyRate } from '@/lib/finance/compounding';
-import { amortizeEqualPrincipal } from '@/lib/finance/equalPrincipal';
 import { asLiteral, asMessage, asMoney, type Displayable } from '@/lib/quantity';
 import {
   choiceField,
@@ -10,7 +14,7 @@ import {
   percentField,
   type ComparisonRow,
 } from '@/tools/framework';
-import { formatElapsedMonths, toMonthlySeries } from '@/tools/shared/charts';
+import { formatElapsedMonths, sampleSeries } from '@/tools/shared/charts';
 import { createCostRow } from '@/tools/shared/costRows';
 import { createLoanSchedule } from '@/tools/shared/loanBlocks';
 import { createTermFields, toMonthCount } from '@/tools/shared/loanFields';
@@ -84,7 +88,7 @@ export default defineTool({
           title: 'result.comparison',
           columns: [SAC, PRICE],
           rows: [
-            compareCosts('latinAmerica.brLoan.firstPayment', (loan) => loan.payment),
+            compareCosts('result.firstPayment', (loan) => loan.payment),
             compareCosts('latinAmerica.brLoan.lastPayment', (loan) =>
               getPaid(loan.instalments.at(-1)),
             ),
@@ -96,8 +100,8 @@ export default defineTool({
           type: 'chart',
           title: 'result.monthlyPayment',
           series: [
-            toMonthlySeries(SAC, sac.instalments.map(getPaid)),
-            toMonthlySeries(PRICE, price.instalments.map(getPaid)),
+            sampleSeries(SAC, sac.instalments, getPaid),
+            sampleSeries(PRICE, price.instalments, getPaid),
           ],
           formatX: formatElapsedMonths,
         },

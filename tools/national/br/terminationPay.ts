@@ -1,8 +1,8 @@
 import fgtsRules from '@/data/national/br/fgts.json';
 import holidayRules from '@/data/national/br/holidayPay.json';
-import rules from '@/data/national/br/terminationPay.json';
+import data from '@/data/national/br/terminationPay.json';
 import { getCalendarSpan } from '@/lib/dates/calendar';
-import { add, min, multiply, subtract, sum, toDecimal, type Decimal } from '@/lib/decimal';
+import { add, min, multiply, subtract, sum, type Decimal } from '@/lib/decimal';
 import { asCount, asMoney } from '@/lib/quantity';
 import {
   choiceField,
@@ -17,12 +17,11 @@ import {
   END_BEFORE_START,
   countWholeMonths,
   createEmploymentFields,
-} from '@/tools/shared/employmentPeriod';
-import { createMonthlySalaryField, prorate } from '@/tools/shared/payslip';
+} from '@/tools/national/shared/employment';
+import { createMonthlySalaryField, prorate } from '@/tools/national/shared/payslip';
+import { combineWithRateTable, requireRateTable } from '@/tools/national/shared/rateTable';
+import { createNetBreakdown, createSumBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { combineWithRateTable } from '@/tools/shared/rateTableLines';
-import { requireRateTable } from '@/tools/shared/taxLines';
-import { createNetBreakdown, createSumBreakdown } from '@/tools/shared/totalledBreakdowns';
 import { TERMINATION_REASONS, getPaidPeriods, type Termination } from './terminationPeriods';
 import {
   DEPENDANTS_FIELD,
@@ -41,7 +40,7 @@ const FGTS_TERMS: Partial<
   Record<Termination['reason'], { penaltyPercent: number; withdrawalPercent: number }>
 > = {
   dismissal: { penaltyPercent: fgtsRules.dismissalPenaltyPercent, withdrawalPercent: 100 },
-  agreement: rules.agreement,
+  agreement: data.agreement,
 };
 
 /** Deposits on the salaries before the last month and on the 13th salaries of earlier years. */
@@ -50,7 +49,7 @@ function estimateFgtsBalance({ salary, startDate, endDate }: Job): Decimal {
     date > startDate ? countWholeMonths(getCalendarSpan(startDate, date)) : 0;
   const salaries = multiply(salary, countMonthsUntil(`${endDate.slice(0, 7)}-01`));
   const thirteenthSalaries = prorate(salary, countMonthsUntil(`${endDate.slice(0, 4)}-01-01`), 12);
-  return getPercentAmount(add(salaries, thirteenthSalaries), toDecimal(fgtsRules.depositPercent));
+  return getPercentAmount(add(salaries, thirteenthSalaries), fgtsRules.depositPercent);
 }
 
 /** Empty when the reason for leaving gives no access to the fund. */
@@ -59,10 +58,10 @@ function listFgtsFigures(job: Job, finalPaySubjectToFgts: Decimal): Figure[] {
   if (!terms) return [];
   const balance = add(
     job.fgtsBalance.isZero() ? estimateFgtsBalance(job) : job.fgtsBalance,
-    getPercentAmount(finalPaySubjectToFgts, toDecimal(fgtsRules.depositPercent)),
+    getPercentAmount(finalPaySubjectToFgts, fgtsRules.depositPercent),
   );
-  const penalty = getPercentAmount(balance, toDecimal(terms.penaltyPercent));
-  const withdrawal = getPercentAmount(balance, toDecimal(terms.withdrawalPercent));
+  const penalty = getPercentAmount(balance, terms.penaltyPercent);
+  const withdrawal = getPercentAmount(balance, terms.withdrawalPercent);
   return [
     { label: 'latinAmerica.brFgts.penalty', value: asMoney(penalty) },
     {
@@ -76,7 +75,7 @@ function listFgtsFigures(job: Job, finalPaySubjectToFgts: Decimal): Figure[] {
 function listDeductions(job: Job, gross: Decimal, withholding: Withholding): BreakdownRow[] {
   const rows = listWithholdingRows(withholding);
   if (job.reason !== 'resignation' || job.isNoticeWorked) return rows;
-  const noticeOwed = prorate(job.salary, rules.notice.baseDays, holidayRules.daysInMonth);
+  const noticeOwed = prorate(job.salary, data.notice.baseDays, holidayRules.daysInMonth);
   const amount = min(noticeOwed, subtract(gross, add(withholding.inss, withholding.irrf)));
   return [...rows, { label: 'latinAmerica.brTermination.noticeNotWorked', amount }];
 }
@@ -84,10 +83,10 @@ function listDeductions(job: Job, gross: Decimal, withholding: Withholding): Bre
 export default defineTool({
   getFields: ({ today }) => ({
     salary: createMonthlySalaryField('4500'),
-    ...createEmploymentFields(today, `${rules.year}-01-01`),
+    ...createEmploymentFields(today, `${data.year}-01-01`),
     reason: choiceField({
       label: 'field.reasonForLeaving',
-      options: TERMINATION_REASONS.map((id) => ({ id, label: `latinAmerica.reason.${id}` })),
+      options: TERMINATION_REASONS.map((id) => ({ id, label: `field.leavingReason.${id}` })),
       default: 'dismissal',
     }),
     isNoticeWorked: toggleField({
@@ -184,5 +183,5 @@ export default defineTool({
     'assumption.statutoryMinimum',
   ],
   sources: [],
-  getDataSet: ({ today }) => combineWithRateTable(rules, requireRateTable('BR', today)),
+  getDataSet: ({ today }) => combineWithRateTable(data, requireRateTable('BR', today)),
 });

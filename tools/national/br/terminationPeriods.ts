@@ -1,10 +1,10 @@
 /** The days and months that a terminated contract is paid for. Both dates are days of work. */
 import holidayRules from '@/data/national/br/holidayPay.json';
-import rules from '@/data/national/br/terminationPay.json';
+import data from '@/data/national/br/terminationPay.json';
 import thirteenthRules from '@/data/national/br/thirteenthSalary.json';
 import { addDays, addMonths, countDays, getCalendarSpan } from '@/lib/dates/calendar';
 import { ZERO, floor, fromPercent, multiply, toDecimal, type Decimal } from '@/lib/decimal';
-import { getServiceSpan } from '@/tools/shared/employmentPeriod';
+import { getServiceSpan } from '@/tools/national/shared/employment';
 
 export const TERMINATION_REASONS = ['dismissal', 'resignation', 'agreement', 'justCause'] as const;
 
@@ -41,12 +41,12 @@ function countSalaryDays({ startDate, endDate }: Termination): number {
 
 function countNoticeDays({ startDate, endDate, reason, isNoticeWorked }: Termination): Decimal {
   if (reason === 'resignation' || reason === 'justCause') return ZERO;
-  const { baseDays, daysPerYear, maxDays } = rules.notice;
+  const { baseDays, daysPerYear, maxDays } = data.notice;
   const { years } = getServiceSpan(startDate, endDate);
   const unworkedDays =
     Math.min(baseDays + daysPerYear * years, maxDays) - (isNoticeWorked ? baseDays : 0);
   return reason === 'agreement'
-    ? multiply(unworkedDays, fromPercent(rules.agreement.noticePercent))
+    ? multiply(unworkedDays, fromPercent(data.agreement.noticePercent))
     : toDecimal(unworkedDays);
 }
 

@@ -1,12 +1,11 @@
-import rules from '@/data/national/br/thirteenthSalary.json';
-import { subtract, toDecimal } from '@/lib/decimal';
+import data from '@/data/national/br/thirteenthSalary.json';
+import { subtract } from '@/lib/decimal';
 import { asCount, asMessage, asMoney } from '@/lib/quantity';
 import { defineTool, integerField } from '@/tools/framework';
-import { createMonthlySalaryField, prorate } from '@/tools/shared/payslip';
+import { createMonthlySalaryField, prorate } from '@/tools/national/shared/payslip';
+import { combineWithRateTable, requireRateTable } from '@/tools/national/shared/rateTable';
+import { createNetBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { combineWithRateTable } from '@/tools/shared/rateTableLines';
-import { requireRateTable } from '@/tools/shared/taxLines';
-import { createNetBreakdown } from '@/tools/shared/totalledBreakdowns';
 import { DEPENDANTS_FIELD, calculateWithholding, listWithholdingRows } from './withholding';
 
 export default defineTool({
@@ -15,7 +14,7 @@ export default defineTool({
     months: integerField({
       label: 'field.monthsWorked',
       hint: asMessage('latinAmerica.brThirteenth.monthsHint', {
-        days: asCount('common.days', rules.minDaysInMonth),
+        days: asCount('common.days', data.minDaysInMonth),
       }),
       min: '1',
       max: '12',
@@ -33,7 +32,7 @@ export default defineTool({
       listWithholdingRows(withholding),
     );
     const net = deductions.total.amount;
-    const advance = getPercentAmount(gross, toDecimal(rules.advancePercent));
+    const advance = getPercentAmount(gross, data.advancePercent);
 
     return {
       headline: {
@@ -54,5 +53,5 @@ export default defineTool({
 
   assumptions: ['latinAmerica.brThirteenth.assumption'],
   sources: [],
-  getDataSet: ({ today }) => combineWithRateTable(rules, requireRateTable('BR', today)),
+  getDataSet: ({ today }) => combineWithRateTable(data, requireRateTable('BR', today)),
 });

@@ -2,7 +2,7 @@ import { divide, multiply, roundMoney, type Decimal } from '@/lib/decimal';
 import { asLiteral } from '@/lib/quantity';
 import type { RateTable } from '@/lib/tax';
 import { integerField, type BreakdownRow } from '@/tools/framework';
-import { createLineScope } from '@/tools/shared/rateTableLines';
+import { createLineScope } from '@/tools/national/shared/rateTable';
 
 export interface Withholding {
   inss: Decimal;

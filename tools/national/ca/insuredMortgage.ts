@@ -16,10 +16,10 @@ import { getMonthlyRate } from '@/lib/finance/compounding';
 import { asCount, asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { sliceByBrackets, sumSlices } from '@/lib/rules/brackets';
 import { defineTool, integerField, moneyField, percentField, toggleField } from '@/tools/framework';
+import { createTaxRegionField, requireRateTable } from '@/tools/national/shared/rateTable';
 import { formatElapsedMonths } from '@/tools/shared/charts';
 import { createLoanSchedule, toBalanceSeries } from '@/tools/shared/loanBlocks';
 import { createPortionUnitField, getPortionAmount } from '@/tools/shared/percentOrAmount';
-import { createTaxRegionField, requireRateTable } from '@/tools/shared/taxLines';
 
 const PREMIUM_TAX_RATES: Record<string, number> = data.premiumTaxRates;
 
@@ -81,7 +81,7 @@ export default defineTool({
     const minDownPayment = getMinDownPayment(price);
     const isInsured = downPayment.lt(getUninsuredDownPayment(price));
     if (downPayment.gte(price))
-      return { fieldId: 'downPayment', message: 'anglosphere.insuredMortgage.noLoan' };
+      return { fieldId: 'downPayment', message: 'field.error.downPaymentTooHigh' };
     if (downPayment.lt(minDownPayment)) {
       const params = { amount: asMoney(minDownPayment) };
       return {

@@ -2,14 +2,14 @@ import data from '@/data/national/ca/rrspOrTfsa.json';
 import { ZERO, add, divide, min, multiply, subtract, type Decimal } from '@/lib/decimal';
 import { asLiteral, asMessage, asMoney, asYear } from '@/lib/quantity';
 import { defineTool, integerField, moneyField, type NoticeBlock } from '@/tools/framework';
-import { compareAccounts } from '@/tools/shared/accountComparison';
+import { compareAccounts } from '@/tools/national/shared/accountComparison';
+import { createLimitConflict } from '@/tools/national/shared/limits';
 import {
   calculatePayWithLine,
-  createLimitConflict,
   createTaxRegionField,
   requireRateTable,
-} from '@/tools/shared/taxLines';
-import { createReturnField } from '@/tools/shared/workplacePension';
+} from '@/tools/national/shared/rateTable';
+import { createReturnField } from '@/tools/national/shared/workplacePension';
 
 const RRSP = asLiteral('RRSP');
 const TFSA = asLiteral('TFSA');

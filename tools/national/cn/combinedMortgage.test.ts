@@ -10,9 +10,9 @@ test('adds the equal payments of both loans', () => {
 });
 
 test('the first equal-principal payment carries interest on the whole loan', () => {
-  expect(
-    getFigure(calculateWith({ method: 'equalPrincipal' }), 'asia.combinedMortgage.firstPayment'),
-  ).toEqual('10338.88');
+  expect(getFigure(calculateWith({ method: 'equalPrincipal' }), 'result.firstPayment')).toEqual(
+    '10338.88',
+  );
 });
 
 test('a second home has the higher fund rate', () => {

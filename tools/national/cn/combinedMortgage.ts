@@ -1,8 +1,11 @@
 import data from '@/data/national/cn/combinedMortgage.json';
 import { add, subtract, sum, toDecimal, type Decimal } from '@/lib/decimal';
-import { amortizeLoan, type Amortization, type Instalment } from '@/lib/finance/amortization';
+import {
+  amortizeEqualPrincipal,
+  amortizeLoan,
+  type Amortization,
+} from '@/lib/finance/amortization';
 import { getMonthlyRate } from '@/lib/finance/compounding';
-import { amortizeEqualPrincipal } from '@/lib/finance/equalPrincipal';
 import { asMessage, asMoney, asPercent } from '@/lib/quantity';
 import {
   choiceField,
@@ -18,19 +21,6 @@ import { createLoanSchedule, toBalanceSeries } from '@/tools/shared/loanBlocks';
 function getFundPercent(isFirstHome: boolean, termYears: Decimal): Decimal {
   const percents = data.fundPercent[isFirstHome ? 'firstHome' : 'secondHome'];
   return toDecimal(termYears.lte(data.shortTermMaxYears) ? percents.shortTerm : percents.longTerm);
-}
-
-function combineInstalments(fund: Instalment[], bank: Instalment[]): Instalment[] {
-  const [longer, shorter] = fund.length >= bank.length ? [fund, bank] : [bank, fund];
-  return longer.map((instalment, index) => {
-    const other = shorter[index];
-    if (!other) return instalment;
-    return {
-      interest: add(instalment.interest, other.interest),
-      principal: add(instalment.principal, other.principal),
-      balance: add(instalment.balance, other.balance),
-    };
-  });
 }
 
 export default defineTool({
@@ -84,7 +74,7 @@ export default defineTool({
 
     return {
       headline: {
-        label: hasEqualPayments ? 'result.monthlyPayment' : 'asia.combinedMortgage.firstPayment',
+        label: hasEqualPayments ? 'result.monthlyPayment' : 'result.firstPayment',
         value: asMoney(add(fund.payment, bank.payment)),
         caption: saving.gt(0)
           ? asMessage('asia.combinedMortgage.saving', { amount: asMoney(saving) })
@@ -105,7 +95,7 @@ export default defineTool({
               values: [asPercent(fundPercent, 3), asPercent(bankRate, 3)],
             },
             {
-              label: 'asia.combinedMortgage.firstPayment',
+              label: 'result.firstPayment',
               values: [asMoney(fund.payment), asMoney(bank.payment)],
             },
             {
@@ -123,7 +113,7 @@ export default defineTool({
           ],
           formatX: formatElapsedMonths,
         },
-        createLoanSchedule(combineInstalments(fund.instalments, bank.instalments)),
+        createLoanSchedule(fund.instalments, bank.instalments),
       ],
     };
   },

@@ -14,8 +14,8 @@ import { asMessage, asMoney } from '@/lib/quantity';
 import { sliceByBrackets, sumSlices } from '@/lib/rules/brackets';
 import type { Bracket } from '@/lib/rules/rule';
 import { defineTool, moneyField, type NoticeBlock } from '@/tools/framework';
+import { requireRateTable } from '@/tools/national/shared/rateTable';
 import { findLowestIndexes } from '@/tools/shared/costRows';
-import { requireRateTable } from '@/tools/shared/taxLines';
 
 function getYearlyTax(taxableIncome: Decimal, brackets: readonly Bracket[]): Decimal {
   return roundMoney(sumSlices(sliceByBrackets(taxableIncome, brackets)));

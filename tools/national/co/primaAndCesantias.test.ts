@@ -15,7 +15,7 @@ test.each([
 ])(
   'a salary of %s with transport allowance %s counts as %s',
   (salary, hasTransportAllowance, expected) => {
-    expect(getAmount({ salary, hasTransportAllowance }, 'latinAmerica.payCounted')).toBe(expected);
+    expect(getAmount({ salary, hasTransportAllowance }, 'result.monthlyPayCounted')).toBe(expected);
   },
 );
 

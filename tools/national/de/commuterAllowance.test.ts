@@ -14,6 +14,15 @@ test('applies splitting for a sole earner', () => {
   );
 });
 
+test.each([
+  ['NW', '9%', '376.05'],
+  ['BY', '8%', '372.60'],
+])('a church member in %s also saves %s church tax', (state, _, expected) => {
+  const result = calculate(tool, { ...COMMUTE, churchMember: 'true', state });
+
+  expect(getFigure(result, 'result.taxSaved')).toBe(expected);
+});
+
 test('saves nothing below the standard deduction', () => {
   expect(getFigure(calculate(tool, { ...COMMUTE, distance: '10' }), 'result.taxSaved')).toBe(
     '0.00',

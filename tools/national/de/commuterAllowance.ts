@@ -1,16 +1,21 @@
-import figures from '@/data/national/de/commuterAllowance.json';
+import data from '@/data/national/de/commuterAllowance.json';
 import { ZERO, add, floor, max, min, multiply, subtract } from '@/lib/decimal';
 import { asLiteral, asMessage, asMoney } from '@/lib/quantity';
 import { calculateTakeHomePay } from '@/lib/tax';
 import { defineTool, integerField, moneyField, numberField, toggleField } from '@/tools/framework';
-import { calculatePayWithLine, getLineAmount, requireRateTable } from '@/tools/shared/taxLines';
-import { createSumBreakdown } from '@/tools/shared/totalledBreakdowns';
+import {
+  calculatePayWithLine,
+  createTaxRegionField,
+  getLineAmount,
+  requireRateTable,
+} from '@/tools/national/shared/rateTable';
+import { createSumBreakdown } from '@/tools/shared/breakdowns';
 
 const MAX_DAY_COUNT = 366;
 const DEDUCTION_LINE_ID = 'employmentDeduction';
 
 export default defineTool({
-  getFields: () => {
+  getFields: ({ today }) => {
     const daySettings = { max: String(MAX_DAY_COUNT), isHalfWidth: true };
     return {
       distance: numberField({
@@ -46,6 +51,7 @@ export default defineTool({
         default: false,
         isAdvanced: true,
       }),
+      state: { ...createTaxRegionField(requireRateTable('DE', today)), isAdvanced: true },
     };
   },
 
@@ -56,10 +62,10 @@ export default defineTool({
     }
     const uncapped = multiply(
       multiply(floor(inputs.distance), commuteDays),
-      figures.amountPerKilometre,
+      data.amountPerKilometre,
     );
-    const allowance = inputs.usesCar ? uncapped : min(uncapped, figures.yearlyLimitWithoutCar);
-    const { amountPerDay, yearlyLimit } = figures.homeOffice;
+    const allowance = inputs.usesCar ? uncapped : min(uncapped, data.yearlyLimitWithoutCar);
+    const { amountPerDay, yearlyLimit } = data.homeOffice;
     const expenses = createSumBreakdown('europe.deCommuterAllowance.workExpenses', [
       { label: 'europe.deCommuterAllowance.title', amount: allowance },
       {
@@ -71,7 +77,7 @@ export default defineTool({
 
     const table = requireRateTable('DE', today);
     const options = { taxClass: inputs.isSoleEarner ? 'iii' : 'i', churchMember };
-    const pay = { grossAnnual: inputs.salary, options };
+    const pay = { grossAnnual: inputs.salary, region: inputs.state, options };
     const standard = calculateTakeHomePay(table, pay);
     const itemised = calculatePayWithLine(table, pay, {
       lineId: DEDUCTION_LINE_ID,
@@ -107,9 +113,9 @@ export default defineTool({
 
   assumptions: [
     asMessage('europe.deCommuterAllowance.assumption', {
-      amount: asMoney(figures.amountPerKilometre),
+      amount: asMoney(data.amountPerKilometre),
     }),
   ],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

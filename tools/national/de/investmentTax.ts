@@ -1,4 +1,4 @@
-import figures from '@/data/national/de/investmentTax.json';
+import data from '@/data/national/de/investmentTax.json';
 import {
   ONE,
   ZERO,
@@ -10,28 +10,27 @@ import {
   multiply,
   roundMoney,
   subtract,
-  toDecimal,
   toPercent,
   type Decimal,
   type DecimalValue,
 } from '@/lib/decimal';
 import { asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { choiceField, defineTool, moneyField } from '@/tools/framework';
+import { createNetBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { createNetBreakdown } from '@/tools/shared/totalledBreakdowns';
 
-const ASSET_IDS = Object.keys(figures.exemptPercents) as (keyof typeof figures.exemptPercents)[];
+const ASSET_IDS = Object.keys(data.exemptPercents) as (keyof typeof data.exemptPercents)[];
 
 /** § 32d (1) EStG: church tax is deductible, which lowers the flat rate. Rates are fractions. */
 function getFlatRate(churchRate: Decimal): Decimal {
-  const rate = fromPercent(figures.taxPercent);
+  const rate = fromPercent(data.taxPercent);
   return divide(rate, add(ONE, multiply(rate, churchRate)));
 }
 
 export default defineTool({
   getFields: () => {
-    const singleAllowance = String(figures.allowancePerPerson);
-    const jointAllowance = String(2 * figures.allowancePerPerson);
+    const singleAllowance = String(data.allowancePerPerson);
+    const jointAllowance = String(2 * data.allowancePerPerson);
     return {
       income: moneyField({ label: 'europe.deInvestmentTax.income', min: '0.01', example: '5000' }),
       asset: choiceField({
@@ -51,7 +50,7 @@ export default defineTool({
       }),
       churchPercent: choiceField({
         label: 'tax.line.churchTax',
-        options: [0, ...figures.churchTaxPercents].map((percent) => ({
+        options: [0, ...data.churchTaxPercents].map((percent) => ({
           id: String(percent),
           label: asPercent(percent),
         })),
@@ -61,14 +60,14 @@ export default defineTool({
   },
 
   calculateResult({ income, asset, allowance, churchPercent }) {
-    const exempt = getPercentAmount(income, toDecimal(figures.exemptPercents[asset]));
+    const exempt = getPercentAmount(income, data.exemptPercents[asset]);
     const taxable = max(ZERO, subtract(income, add(exempt, allowance)));
     const flatTax = roundMoney(multiply(taxable, getFlatRate(fromPercent(churchPercent))));
     const getSurcharge = (percent: DecimalValue): Decimal =>
       floor(multiply(flatTax, fromPercent(percent)), 2);
     const breakdown = createNetBreakdown({ label: 'result.beforeTax', amount: income }, [
       { label: 'europe.deInvestmentTax.flatTax', amount: flatTax },
-      { label: 'tax.line.solidarityLevy', amount: getSurcharge(figures.solidarityPercent) },
+      { label: 'tax.line.solidarityLevy', amount: getSurcharge(data.solidarityPercent) },
       { label: 'tax.line.churchTax', amount: getSurcharge(churchPercent) },
     ]);
     const tax = subtract(income, breakdown.total.amount);
@@ -89,5 +88,5 @@ export default defineTool({
 
   assumptions: ['europe.deInvestmentTax.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

@@ -1,4 +1,4 @@
-import figures from '@/data/national/de/parentalAllowance.json';
+import data from '@/data/national/de/parentalAllowance.json';
 import { multiply, type Decimal } from '@/lib/decimal';
 import { asCount, asLiteral, asMessage, asMoney, asNumber, asPercent } from '@/lib/quantity';
 import {
@@ -9,7 +9,7 @@ import {
   toggleField,
   type ComparisonBlock,
 } from '@/tools/framework';
-import { requireRateTable } from '@/tools/shared/taxLines';
+import { requireRateTable } from '@/tools/national/shared/rateTable';
 import {
   calculateAllowances,
   getCountedIncome,
@@ -19,8 +19,8 @@ import {
 const TAX_CLASSES = ['i', 'ii', 'iii', 'iv', 'v'] as const;
 
 function compareVariants(basic: Decimal, plus: Decimal): ComparisonBlock {
-  const { monthCount } = figures;
-  const plusMonthCount = monthCount * figures.plusMonthsPerBasicMonth;
+  const { monthCount } = data;
+  const plusMonthCount = monthCount * data.plusMonthsPerBasicMonth;
   return {
     type: 'comparison',
     title: 'result.comparison',
@@ -52,14 +52,14 @@ export default defineTool({
     hasSiblingBonus: toggleField({
       label: 'europe.deParentalAllowance.siblingBonus',
       hint: asMessage('europe.deParentalAllowance.siblingHint', {
-        oneAge: asNumber(figures.siblingBonus.oneSiblingUnderAge),
-        twoAge: asNumber(figures.siblingBonus.twoSiblingsUnderAge),
+        oneAge: asNumber(data.siblingBonus.oneSiblingUnderAge),
+        twoAge: asNumber(data.siblingBonus.twoSiblingsUnderAge),
       }),
       default: false,
     }),
     exceedsIncomeLimit: toggleField({
       label: asMessage('europe.deParentalAllowance.exceedsIncomeLimit', {
-        amount: asMoney(figures.taxableIncomeLimit, { decimals: 0 }),
+        amount: asMoney(data.taxableIncomeLimit, { decimals: 0 }),
       }),
       default: false,
     }),
@@ -101,7 +101,7 @@ export default defineTool({
     const incomeDuring = getCountedIncome(table, inputs.salaryDuring, inputs);
     const { basic, plus } = calculateAllowances(incomeBefore, incomeDuring, inputs);
     const hasLowPay = [inputs.salary, inputs.salaryDuring].some(
-      (pay) => pay.gt(0) && pay.lte(figures.reducedContributionsUpTo),
+      (pay) => pay.gt(0) && pay.lte(data.reducedContributionsUpTo),
     );
 
     return {
@@ -109,8 +109,8 @@ export default defineTool({
         label,
         value: asMoney(basic),
         caption: asMessage('europe.deParentalAllowance.caption', {
-          duration: asCount('common.months', figures.monthCount),
-          partnerDuration: asCount('common.months', figures.partnerMonthCount),
+          duration: asCount('common.months', data.monthCount),
+          partnerDuration: asCount('common.months', data.partnerMonthCount),
         }),
         figures: [
           { label: 'europe.deParentalAllowance.countedIncome', value: asMoney(incomeBefore) },
@@ -129,5 +129,5 @@ export default defineTool({
 
   assumptions: ['europe.deParentalAllowance.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

@@ -1,4 +1,4 @@
-import figures from '@/data/national/de/parentalAllowance.json';
+import data from '@/data/national/de/parentalAllowance.json';
 import {
   ZERO,
   add,
@@ -11,12 +11,11 @@ import {
   roundMoney,
   subtract,
   sum,
-  toDecimal,
   type Decimal,
 } from '@/lib/decimal';
 import { calculateTakeHomePay, type RateTable } from '@/lib/tax';
+import { getLineAmount } from '@/tools/national/shared/rateTable';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { getLineAmount } from '@/tools/shared/taxLines';
 
 export interface TaxProfile {
   taxClass: string;
@@ -42,15 +41,15 @@ export function getCountedIncome(
     getLineAmount(pay, 'employmentDeduction'),
     pay.incomeTax,
     profile.churchMember
-      ? getPercentAmount(getLineAmount(pay, 'incomeTax'), toDecimal(figures.churchTaxPercent))
+      ? getPercentAmount(getLineAmount(pay, 'incomeTax'), data.churchTaxPercent)
       : ZERO,
-    getPercentAmount(grossAnnual, toDecimal(figures.socialDeductionPercent)),
+    getPercentAmount(grossAnnual, data.socialDeductionPercent),
   ]);
   return roundMoney(divide(subtract(grossAnnual, deductions), 12));
 }
 
 export function getReplacementPercent(countedIncome: Decimal): Decimal {
-  const rule = figures.replacement;
+  const rule = data.replacement;
   const getAdjustment = (gap: Decimal): Decimal =>
     multiply(floor(divide(max(ZERO, gap), rule.incomeStep)), rule.percentPerStep);
   const rise = getAdjustment(subtract(rule.risesBelow, countedIncome));
@@ -60,12 +59,12 @@ export function getReplacementPercent(countedIncome: Decimal): Decimal {
 
 /** ElterngeldPlus divides every fixed amount by `divisor`; it is 1 for Basiselterngeld. */
 function addMinimumAndBonuses(amount: Decimal, bonuses: Bonuses, divisor: number): Decimal {
-  const base = max(amount, divide(figures.minAmount, divisor));
-  const { percent, minAmount } = figures.siblingBonus;
-  const siblingBonus = max(getPercentAmount(base, toDecimal(percent)), divide(minAmount, divisor));
+  const base = max(amount, divide(data.minAmount, divisor));
+  const { percent, minAmount } = data.siblingBonus;
+  const siblingBonus = max(getPercentAmount(base, percent), divide(minAmount, divisor));
   const multipleBirthBonus = multiply(
     subtract(bonuses.babyCount, 1),
-    divide(figures.multipleBirthBonus, divisor),
+    divide(data.multipleBirthBonus, divisor),
   );
   return roundMoney(sum([base, bonuses.hasSiblingBonus ? siblingBonus : ZERO, multipleBirthBonus]));
 }
@@ -77,17 +76,13 @@ export function calculateAllowances(
   bonuses: Bonuses,
 ): { basic: Decimal; plus: Decimal } {
   const percent = getReplacementPercent(incomeBefore);
-  const cappedIncome = min(incomeBefore, figures.maxCountedIncome);
+  const cappedIncome = min(incomeBefore, data.maxCountedIncome);
   const getReplacement = (lostIncome: Decimal): Decimal =>
-    min(getPercentAmount(lostIncome, percent), figures.maxAmount);
+    min(getPercentAmount(lostIncome, percent), data.maxAmount);
   const replacement = getReplacement(subtract(cappedIncome, incomeDuring));
-  const plusLimit = divide(getReplacement(cappedIncome), figures.plusMonthsPerBasicMonth);
+  const plusLimit = divide(getReplacement(cappedIncome), data.plusMonthsPerBasicMonth);
   return {
     basic: addMinimumAndBonuses(replacement, bonuses, 1),
-    plus: addMinimumAndBonuses(
-      min(replacement, plusLimit),
-      bonuses,
-      figures.plusMonthsPerBasicMonth,
-    ),
+    plus: addMinimumAndBonuses(min(replacement, plusLimit), bonuses, data.plusMonthsPerBasicMonth),
   };
 }

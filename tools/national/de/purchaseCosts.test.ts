@@ -3,7 +3,7 @@ import tool from './purchaseCosts';
 
 // Expected values are worked by hand from the published rates.
 test('adds transfer tax, notary, land registry and agent', () => {
-  expect(getFigure(calculate(tool, { price: '400000' }), 'europe.purchaseCosts')).toBe('48280.00');
+  expect(getFigure(calculate(tool, { price: '400000' }), 'field.purchaseCosts')).toBe('48280.00');
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import figures from '@/data/national/de/purchaseCosts.json';
+import data from '@/data/national/de/purchaseCosts.json';
 import { toDecimal, type Decimal } from '@/lib/decimal';
 import { asLiteral, asPercent } from '@/lib/quantity';
 import {
@@ -8,21 +8,21 @@ import {
   percentField,
   type BreakdownRow,
 } from '@/tools/framework';
+import { createPurchaseHeadline } from '@/tools/national/shared/purchaseHeadline';
+import { createSumBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { createSumBreakdown } from '@/tools/shared/totalledBreakdowns';
-import { createPurchaseHeadline } from '../europeanResults';
 
-const STATE_IDS = Object.keys(figures.states) as (keyof typeof figures.states)[];
+const STATE_IDS = Object.keys(data.states) as (keyof typeof data.states)[];
 
 export default defineTool({
   getFields: () => {
-    const { notary, landRegistry, agent } = figures.typicalFeePercents;
+    const { notary, landRegistry, agent } = data.typicalFeePercents;
     const feeSettings = { max: '10', isAdvanced: true, isHalfWidth: true };
     return {
       price: moneyField({ label: 'field.purchasePrice', min: '5000', example: '400000' }),
       state: choiceField({
         label: 'tax.region.state',
-        options: STATE_IDS.map((id) => ({ id, label: asLiteral(figures.states[id].name) })),
+        options: STATE_IDS.map((id) => ({ id, label: asLiteral(data.states[id].name) })),
         default: 'NW',
       }),
       agentRate: percentField({
@@ -46,8 +46,8 @@ export default defineTool({
       detail: asPercent(percent),
       amount: getPercentAmount(price, percent),
     });
-    const costs = createSumBreakdown('europe.purchaseCosts', [
-      createRow('europe.transferTax', toDecimal(figures.states[state].transferTaxPercent)),
+    const costs = createSumBreakdown('field.purchaseCosts', [
+      createRow('europe.transferTax', toDecimal(data.states[state].transferTaxPercent)),
       createRow('europe.notary', notaryRate),
       createRow('europe.landRegistry', registryRate),
       createRow('europe.dePurchaseCosts.agent', agentRate),
@@ -57,5 +57,5 @@ export default defineTool({
 
   assumptions: ['europe.dePurchaseCosts.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

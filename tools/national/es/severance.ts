@@ -1,4 +1,4 @@
-import figures from '@/data/national/es/severance.json';
+import data from '@/data/national/es/severance.json';
 import { addDays, countDays } from '@/lib/dates/calendar';
 import {
   ZERO,
@@ -19,7 +19,7 @@ import {
   countWholeMonths,
   createEmploymentFields,
   getServiceSpan,
-} from '@/tools/shared/employmentPeriod';
+} from '@/tools/national/shared/employment';
 
 /** Earlier endings can fall under transitional rules for fixed-term contracts. */
 const EARLIEST_END_DATE = '2020-01-01';
@@ -39,7 +39,7 @@ function getEarnedDays(startDate: string, endDate: string, daysPerYear: number):
 
 /** Service before the 2012 reform earns more, and raises the limit if it exceeds it alone. */
 function getUnfairEntitlement(startDate: string, endDate: string): Entitlement {
-  const { unfair, beforeReform } = figures;
+  const { unfair, beforeReform } = data;
   const reformDate = beforeReform.endsBefore;
   const earlierDays = getEarnedDays(startDate, addDays(reformDate, -1), beforeReform.daysPerYear);
   const laterDays = getEarnedDays(
@@ -55,13 +55,13 @@ function getUnfairEntitlement(startDate: string, endDate: string): Entitlement {
 }
 
 function getObjectiveEntitlement(startDate: string, endDate: string): Entitlement {
-  const earnedDays = getEarnedDays(startDate, endDate, figures.objective.daysPerYear);
-  return { earnedDays, paidDays: min(earnedDays, figures.objective.maxDays) };
+  const earnedDays = getEarnedDays(startDate, endDate, data.objective.daysPerYear);
+  return { earnedDays, paidDays: min(earnedDays, data.objective.maxDays) };
 }
 
 function getFixedTermEntitlement(startDate: string, endDate: string): Entitlement {
   const dayCount = countDays(startDate, endDate) + 1;
-  const earnedDays = divide(dayCount * figures.fixedTerm.daysPerYear, figures.daysInYear);
+  const earnedDays = divide(dayCount * data.fixedTerm.daysPerYear, data.daysInYear);
   return { earnedDays, paidDays: earnedDays };
 }
 
@@ -90,7 +90,7 @@ export default defineTool({
   calculateResult({ salary, startDate, endDate, reason }) {
     if (endDate < startDate) return END_BEFORE_START;
     const getPay = (dayCount: DecimalValue): Quantity =>
-      asMoney(roundMoney(divide(multiply(salary, dayCount), figures.daysInYear)));
+      asMoney(roundMoney(divide(multiply(salary, dayCount), data.daysInYear)));
     const { earnedDays, paidDays } = ENTITLEMENT_RULES[reason](startDate, endDate);
 
     return {
@@ -118,5 +118,5 @@ export default defineTool({
 
   assumptions: ['assumption.statutoryMinimum', 'europe.esSeverance.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

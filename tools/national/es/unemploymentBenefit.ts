@@ -1,15 +1,5 @@
-import figures from '@/data/national/es/unemploymentBenefit.json';
-import {
-  ZERO,
-  clamp,
-  max,
-  min,
-  multiply,
-  subtract,
-  sum,
-  toDecimal,
-  type Decimal,
-} from '@/lib/decimal';
+import data from '@/data/national/es/unemploymentBenefit.json';
+import { ZERO, clamp, max, min, multiply, subtract, sum, type Decimal } from '@/lib/decimal';
 import { asCount, asMessage, asMoney, asNumber, type Displayable } from '@/lib/quantity';
 import {
   choiceField,
@@ -53,7 +43,7 @@ export default defineTool({
     }),
     contributedDays: integerField({
       label: asMessage('europe.esUnemploymentBenefit.contributedDays', {
-        duration: asCount('common.years', figures.qualifyingYears),
+        duration: asCount('common.years', data.qualifyingYears),
       }),
       max: MAX_CONTRIBUTED_DAYS,
       presets: ['360', '720', '1080', '1440', '2160'],
@@ -66,7 +56,7 @@ export default defineTool({
         { id: 'one', label: asNumber(1) },
         {
           id: 'several',
-          label: asMessage('europe.esUnemploymentBenefit.orMore', { value: asNumber(2) }),
+          label: asMessage('result.orMore', { value: asNumber(2) }),
         },
       ],
       default: 'none',
@@ -80,10 +70,10 @@ export default defineTool({
   }),
 
   calculateResult({ base, contributedDays, children, hoursPercent }) {
-    const duration = figures.durations.findLast(({ fromDays }) => contributedDays.gte(fromDays));
+    const duration = data.durations.findLast(({ fromDays }) => contributedDays.gte(fromDays));
     if (!duration) {
       const caption = asMessage('europe.esUnemploymentBenefit.tooFewDays', {
-        duration: asCount('common.days', figures.minContributedDays),
+        duration: asCount('common.days', data.minContributedDays),
       });
       return {
         headline: {
@@ -94,13 +84,13 @@ export default defineTool({
         blocks: [],
       };
     }
-    const limits = figures.limitsByChildren[children];
-    const lowerLimit = getPercentAmount(toDecimal(limits.min), hoursPercent);
-    const upperLimit = getPercentAmount(toDecimal(limits.max), hoursPercent);
-    const cappedBase = min(base, figures.maxContributionBase);
-    const contribution = getPercentAmount(cappedBase, toDecimal(figures.contributionPercent));
+    const limits = data.limitsByChildren[children];
+    const lowerLimit = getPercentAmount(limits.min, hoursPercent);
+    const upperLimit = getPercentAmount(limits.max, hoursPercent);
+    const cappedBase = min(base, data.maxContributionBase);
+    const contribution = getPercentAmount(cappedBase, data.contributionPercent);
     const createPeriod = (firstMonth: number, lastMonth: number, percent: number): Period => {
-      const gross = clamp(getPercentAmount(cappedBase, toDecimal(percent)), lowerLimit, upperLimit);
+      const gross = clamp(getPercentAmount(cappedBase, percent), lowerLimit, upperLimit);
       return {
         label: asMessage('europe.esUnemploymentBenefit.months', {
           from: asNumber(firstMonth),
@@ -111,9 +101,9 @@ export default defineTool({
         net: max(ZERO, subtract(gross, contribution)),
       };
     };
-    const firstMonthCount = Math.min(duration.monthCount, figures.firstPeriod.monthCount);
-    const first = createPeriod(1, firstMonthCount, figures.firstPeriod.percent);
-    const later = createPeriod(firstMonthCount + 1, duration.monthCount, figures.laterPercent);
+    const firstMonthCount = Math.min(duration.monthCount, data.firstPeriod.monthCount);
+    const first = createPeriod(1, firstMonthCount, data.firstPeriod.percent);
+    const later = createPeriod(firstMonthCount + 1, duration.monthCount, data.laterPercent);
     const periods = later.monthCount > 0 ? [first, later] : [first];
 
     return {
@@ -138,5 +128,5 @@ export default defineTool({
 
   assumptions: ['europe.esUnemploymentBenefit.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

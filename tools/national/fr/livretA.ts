@@ -1,15 +1,6 @@
-import figures from '@/data/national/fr/livretA.json';
-import {
-  ZERO,
-  add,
-  clamp,
-  divide,
-  fromPercent,
-  multiply,
-  roundMoney,
-  subtract,
-  type Decimal,
-} from '@/lib/decimal';
+import data from '@/data/national/fr/livretA.json';
+import { ZERO, add, clamp, roundMoney, subtract, type Decimal } from '@/lib/decimal';
+import { getSimpleInterest } from '@/lib/finance/interest';
 import type { SavingsPoint } from '@/lib/finance/savings';
 import { asCount, asMessage, asMoney, asNumber } from '@/lib/quantity';
 import { defineTool, integerField, moneyField, percentField } from '@/tools/framework';
@@ -29,7 +20,6 @@ function projectAccount(
   yearlyPercent: Decimal,
   yearCount: number,
 ): Projection {
-  const yearlyRate = fromPercent(yearlyPercent);
   let balance = openingBalance;
   let paidIn = openingBalance;
   let ceilingMonth: number | undefined;
@@ -38,12 +28,12 @@ function projectAccount(
     let balanceMonths = ZERO;
     for (let month = 1; month <= 12; month += 1) {
       balanceMonths = add(balanceMonths, balance);
-      const deposit = clamp(subtract(figures.depositCeiling, balance), ZERO, monthlyDeposit);
+      const deposit = clamp(subtract(data.depositCeiling, balance), ZERO, monthlyDeposit);
       if (deposit.lt(monthlyDeposit)) ceilingMonth ??= year * 12 + month;
       balance = add(balance, deposit);
       paidIn = add(paidIn, deposit);
     }
-    balance = add(balance, roundMoney(divide(multiply(balanceMonths, yearlyRate), 12)));
+    balance = add(balance, roundMoney(getSimpleInterest(balanceMonths, yearlyPercent, 1)));
     points.push({ paidIn, balance });
   }
   return { points, ceilingMonth };
@@ -54,7 +44,7 @@ export default defineTool({
     openingBalance: moneyField({ label: 'field.currentBalance', max: '100000', example: '8000' }),
     monthlyDeposit: moneyField({
       label: 'field.monthlyDeposit',
-      max: String(figures.depositCeiling),
+      max: String(data.depositCeiling),
       isOptional: true,
       example: '200',
     }),
@@ -69,7 +59,7 @@ export default defineTool({
     rate: percentField({
       label: 'field.yearlyInterestRate',
       max: '15',
-      default: String(figures.ratePercent),
+      default: String(data.ratePercent),
     }),
   }),
 
@@ -97,7 +87,7 @@ export default defineTool({
           type: 'notice',
           tone: 'info',
           text: asMessage('europe.frLivretA.ceilingReached', {
-            amount: asMoney(figures.depositCeiling, { decimals: 0 }),
+            amount: asMoney(data.depositCeiling, { decimals: 0 }),
             month: asNumber(ceilingMonth),
           }),
         },
@@ -124,5 +114,5 @@ export default defineTool({
 
   assumptions: ['europe.frLivretA.assumption', 'assumption.limitsUnchanged'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

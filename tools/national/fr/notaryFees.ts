@@ -1,4 +1,4 @@
-import figures from '@/data/national/fr/notaryFees.json';
+import data from '@/data/national/fr/notaryFees.json';
 import {
   ONE,
   add,
@@ -13,15 +13,15 @@ import {
 import { asLiteral, asPercent } from '@/lib/quantity';
 import { sliceByBrackets, sumSlices } from '@/lib/rules/brackets';
 import { choiceField, defineTool, moneyField, toggleField } from '@/tools/framework';
+import { createPurchaseHeadline } from '@/tools/national/shared/purchaseHeadline';
+import { createSumBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { createSumBreakdown } from '@/tools/shared/totalledBreakdowns';
-import { createPurchaseHeadline } from '../europeanResults';
 
 const USUAL_DEPARTMENT_ID = 'usual';
 
 function getDepartmentPercent(departmentId: string, isFirstHome: boolean): number {
   const rates =
-    figures.otherDepartments.find(({ code }) => code === departmentId) ?? figures.usualDepartment;
+    data.otherDepartments.find(({ code }) => code === departmentId) ?? data.usualDepartment;
   return isFirstHome ? rates.firstHomePercent : rates.percent;
 }
 
@@ -32,12 +32,9 @@ function addCollectionCharge(percent: number, collectionPercent: number): Decima
 
 /** The fee for the deed and the formalities, before VAT. */
 function getNotaryFee(price: Decimal): Decimal {
-  const deedFee = sumSlices(sliceByBrackets(price, figures.feeBrackets));
-  const limit = max(
-    getPercentAmount(price, toDecimal(figures.feeLimit.percent)),
-    figures.feeLimit.minAmount,
-  );
-  return roundMoney(min(add(deedFee, figures.typicalFormalities), limit));
+  const deedFee = sumSlices(sliceByBrackets(price, data.feeBrackets));
+  const limit = max(getPercentAmount(price, data.feeLimit.percent), data.feeLimit.minAmount);
+  return roundMoney(min(add(deedFee, data.typicalFormalities), limit));
 }
 
 export default defineTool({
@@ -55,7 +52,7 @@ export default defineTool({
       label: 'europe.frNotaryFees.department',
       options: [
         { id: USUAL_DEPARTMENT_ID, label: 'europe.frNotaryFees.usualDepartment' },
-        ...figures.otherDepartments.map(({ code, name }) => ({
+        ...data.otherDepartments.map(({ code, name }) => ({
           id: code,
           label: asLiteral(`${name} (${code})`),
         })),
@@ -71,7 +68,7 @@ export default defineTool({
   }),
 
   calculateResult({ price, condition, department, isFirstHome }) {
-    const { newHome, landRegistry, communePercent, collectionPercent } = figures;
+    const { newHome, landRegistry, communePercent, collectionPercent } = data;
     const departmentPercent = getDepartmentPercent(department, isFirstHome);
     const taxPercent =
       condition === 'new'
@@ -87,19 +84,16 @@ export default defineTool({
       { label: 'europe.notary', amount: notaryFee },
       {
         label: 'europe.frNotaryFees.vat',
-        detail: asPercent(figures.vatPercent),
-        amount: getPercentAmount(notaryFee, toDecimal(figures.vatPercent)),
+        detail: asPercent(data.vatPercent),
+        amount: getPercentAmount(notaryFee, data.vatPercent),
       },
       {
         label: 'europe.landRegistry',
-        amount: max(
-          getPercentAmount(price, toDecimal(landRegistry.percent)),
-          landRegistry.minAmount,
-        ),
+        amount: max(getPercentAmount(price, landRegistry.percent), landRegistry.minAmount),
       },
       {
         label: 'europe.frNotaryFees.disbursements',
-        amount: toDecimal(figures.typicalDisbursements),
+        amount: toDecimal(data.typicalDisbursements),
       },
     ]);
     return { headline: createPurchaseHeadline(price, costs.total), blocks: [costs] };
@@ -107,5 +101,5 @@ export default defineTool({
 
   assumptions: ['europe.frNotaryFees.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

@@ -1,4 +1,4 @@
-import figures from '@/data/national/fr/severance.json';
+import data from '@/data/national/fr/severance.json';
 import { divide, max, multiply, roundMoney, type Decimal } from '@/lib/decimal';
 import { asCount, asDuration, asMessage, asMoney, type Displayable } from '@/lib/quantity';
 import { defineTool, moneyField } from '@/tools/framework';
@@ -6,10 +6,10 @@ import {
   END_BEFORE_START,
   countWholeMonths,
   createEmploymentFields,
+  describeShortService,
   getServiceSpan,
-} from '@/tools/shared/employmentPeriod';
-import { createSumBreakdown } from '@/tools/shared/totalledBreakdowns';
-import { describeShortService } from '../europeanResults';
+} from '@/tools/national/shared/employment';
+import { createSumBreakdown } from '@/tools/shared/breakdowns';
 
 /** The scale below has applied since September 2017. */
 const EARLIEST_END_DATE = '2018-01-01';
@@ -27,13 +27,13 @@ function describeAverage(monthCount: number): Displayable {
 export default defineTool({
   getFields: ({ today }) => ({
     salary: moneyField({
-      label: describeAverage(figures.referenceMonths.long),
+      label: describeAverage(data.referenceMonths.long),
       min: '1',
       example: '2800',
     }),
     ...createEmploymentFields(today, EARLIEST_END_DATE),
     recentSalary: moneyField({
-      label: describeAverage(figures.referenceMonths.short),
+      label: describeAverage(data.referenceMonths.short),
       hint: 'europe.frSeverance.recentHint',
       isOptional: true,
       isAdvanced: true,
@@ -43,10 +43,9 @@ export default defineTool({
   calculateResult({ salary, recentSalary, startDate, endDate }) {
     if (endDate < startDate) return END_BEFORE_START;
     const monthCount = countWholeMonths(getServiceSpan(startDate, endDate));
-    if (monthCount < figures.minServiceMonths)
-      return describeShortService(figures.minServiceMonths);
+    if (monthCount < data.minServiceMonths) return describeShortService(data.minServiceMonths);
 
-    const { firstTier, secondTier } = figures;
+    const { firstTier, secondTier } = data;
     const referenceSalary = max(salary, recentSalary);
     const firstTierMonths = Math.min(monthCount, firstTier.yearCount * 12);
     const tierLimit = { value: asCount('common.years', firstTier.yearCount) };
@@ -71,8 +70,8 @@ export default defineTool({
         value: asMoney(breakdown.total.amount),
         caption: 'europe.frSeverance.caption',
         figures: [
-          { label: 'europe.service', value: asDuration(monthCount) },
-          { label: 'europe.payCounted', value: asMoney(referenceSalary) },
+          { label: 'result.lengthOfService', value: asDuration(monthCount) },
+          { label: 'result.monthlyPayCounted', value: asMoney(referenceSalary) },
         ],
       },
       blocks: [monthCount > firstTierMonths && breakdown],
@@ -81,5 +80,5 @@ export default defineTool({
 
   assumptions: ['assumption.statutoryMinimum', 'europe.frSeverance.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

@@ -37,7 +37,7 @@ export default defineTool({
     }
     if (serviceYears < data.minServiceYears) {
       const duration = asCount('common.years', data.minServiceYears);
-      const caption = asMessage('anglosphere.redundancyPay.serviceTooShort', { duration });
+      const caption = asMessage('result.serviceTooShort', { duration });
       return { headline: { label, value: 'result.notEligible', caption }, blocks: [] };
     }
 

@@ -3,14 +3,14 @@ import { divide, multiply, subtract, sum } from '@/lib/decimal';
 import { asDate, asLiteral, asMessage, asMoney, asNumber } from '@/lib/quantity';
 import { calculateTakeHomePay, type TakeHomePay } from '@/lib/tax';
 import { choiceField, defineTool, moneyField, numberField, percentField } from '@/tools/framework';
-import { getPercentAmount } from '@/tools/shared/percentOrAmount';
+import { createLimitConflict } from '@/tools/national/shared/limits';
 import {
-  createLimitConflict,
   createTaxRegionField,
   getLineAmount,
   getLineSaving,
   requireRateTable,
-} from '@/tools/shared/taxLines';
+} from '@/tools/national/shared/rateTable';
+import { getPercentAmount } from '@/tools/shared/percentOrAmount';
 import { listPlanOptions, toTableOptions } from './studentLoanPlans';
 
 const WEEKS_PER_YEAR = 52;

@@ -1,14 +1,5 @@
 import data from '@/data/national/gb/stampDuty.json';
-import {
-  add,
-  divide,
-  floor,
-  multiply,
-  subtract,
-  sum,
-  toPercent,
-  type Decimal,
-} from '@/lib/decimal';
+import { add, divide, floor, multiply, subtract, toPercent, type Decimal } from '@/lib/decimal';
 import { asLiteral, asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { sliceByBrackets } from '@/lib/rules/brackets';
 import type { Bracket } from '@/lib/rules/rule';
@@ -19,6 +10,7 @@ import {
   toggleField,
   type BreakdownRow,
 } from '@/tools/framework';
+import { sumAmounts } from '@/tools/shared/breakdowns';
 
 interface Purchase {
   price: Decimal;
@@ -66,10 +58,6 @@ function listTaxRows(purchase: Purchase): BreakdownRow[] {
     : rows;
 }
 
-function sumRows(rows: BreakdownRow[]): Decimal {
-  return sum(rows.map(({ amount }) => amount));
-}
-
 export default defineTool({
   getFields: () => ({
     price: moneyField({ label: 'field.homePrice', min: '1', example: '350000' }),
@@ -102,8 +90,8 @@ export default defineTool({
   calculateResult(purchase) {
     const { price, nation, buyer } = purchase;
     const rows = listTaxRows(purchase);
-    const tax = sumRows(rows);
-    const relief = subtract(sumRows(listTaxRows({ ...purchase, buyer: 'standard' })), tax);
+    const tax = sumAmounts(rows);
+    const relief = subtract(sumAmounts(listTaxRows({ ...purchase, buyer: 'standard' })), tax);
     const isFirstHome = buyer === 'firstHome';
 
     return {

@@ -28,8 +28,8 @@ import {
   type ChoiceField,
   type ToolContext,
 } from '@/tools/framework';
-import { createStudentLoanBlocks } from '@/tools/shared/studentLoanBlocks';
-import { requireRateTable } from '@/tools/shared/taxLines';
+import { requireRateTable } from '@/tools/national/shared/rateTable';
+import { createStudentLoanBlocks } from '@/tools/national/shared/studentLoanBlocks';
 import { listPlanOptions, toTableOptions, type PlanId } from './studentLoanPlans';
 
 interface Borrower {

@@ -10,7 +10,7 @@ const EXAMPLE = {
 const calculateWith = (overrides) => calculate(overtime, { ...EXAMPLE, ...overrides });
 
 test('seven hours on a day off are paid double', () => {
-  expect(getFigure(calculateWith(), 'asia.overtime.pay')).toEqual('404624.28');
+  expect(getFigure(calculateWith(), 'result.overtimePay')).toEqual('404624.28');
 });
 
 test('only the first hour of each working day has the lower rate', () => {
@@ -22,7 +22,7 @@ test('only the first hour of each working day has the lower rate', () => {
         'shifts.0.hours': '3',
         'shifts.0.dayCount': '2',
       }),
-      'asia.overtime.pay',
+      'result.overtimePay',
     ),
   ).toEqual('110000.00');
 });
@@ -35,7 +35,7 @@ test('a five-day week has eight double hours', () => {
         'shifts.0.dayType': 'restDayOfFiveDayWeek',
         'shifts.0.hours': '10',
       }),
-      'asia.overtime.pay',
+      'result.overtimePay',
     ),
   ).toEqual('230000.00');
 });
@@ -48,7 +48,7 @@ test('a holiday on the shortest day has five double hours', () => {
         'shifts.0.dayType': 'holidayOnShortDay',
         'shifts.0.hours': '8',
       }),
-      'asia.overtime.pay',
+      'result.overtimePay',
     ),
   ).toEqual('210000.00');
 });

@@ -10,6 +10,8 @@ import {
   moneyField,
   numberField,
 } from '@/tools/framework';
+import { sumAmounts } from '@/tools/shared/breakdowns';
+import { getItemName } from '@/tools/shared/itemNames';
 
 const DAY_TYPES = Object.keys(data.dayTypes) as (keyof typeof data.dayTypes)[];
 
@@ -27,7 +29,7 @@ export default defineTool({
       minCount: 1,
       maxCount: 12,
       defaultCount: 1,
-      getItemTitle: (index) => asMessage('asia.overtime.shift', { number: asNumber(index + 1) }),
+      getItemTitle: (index) => getItemName('asia.overtime.shift', index),
       getItemFields(_, entered) {
         const dayType = DAY_TYPES.find((id) => id === entered.dayType) ?? 'workday';
         return {
@@ -37,14 +39,14 @@ export default defineTool({
             default: 'workday',
           }),
           hours: numberField({
-            label: 'asia.overtime.hoursPerDay',
+            label: 'field.hoursPerDay',
             max: String(data.dayTypes[dayType].maxHours),
             decimals: 2,
             example: '3',
             isHalfWidth: true,
           }),
           dayCount: integerField({
-            label: 'asia.overtime.dayCount',
+            label: 'measure.unit.day',
             min: '1',
             max: '31',
             default: '1',
@@ -68,16 +70,16 @@ export default defineTool({
         amount: roundMoney(multiply(hourlyWage, paidHours)),
       };
     });
-    const total = sum(rows.map(({ amount }) => amount));
+    const total = sumAmounts(rows);
     const totalHours = sum(shifts.map(({ hours, dayCount }) => multiply(hours, dayCount)));
 
     return {
       headline: {
-        label: 'asia.overtime.pay',
+        label: 'result.overtimePay',
         value: asMoney(total),
         caption: 'result.beforeTax',
         figures: [
-          { label: 'asia.overtime.hourlyWage', value: asMoney(hourlyWage) },
+          { label: 'pay.field.hourlyRate', value: asMoney(hourlyWage) },
           { label: 'asia.overtime.totalHours', value: asNumber(totalHours) },
         ],
       },

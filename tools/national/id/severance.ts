@@ -1,11 +1,15 @@
 import data from '@/data/national/id/severance.json';
 import { describeSpan } from '@/lib/dates/describe';
-import { multiply, roundMoney, subtract, sum } from '@/lib/decimal';
+import { multiply, roundMoney, subtract } from '@/lib/decimal';
 import { asCount, asMessage, asMoney } from '@/lib/quantity';
 import { sliceByBrackets, sumSlices } from '@/lib/rules/brackets';
 import { choiceField, defineTool, moneyField, type BreakdownRow } from '@/tools/framework';
-import { createEmploymentFields } from '@/tools/shared/employmentPeriod';
-import { END_BEFORE_START, measureService } from '@/tools/shared/serviceDates';
+import {
+  END_BEFORE_START,
+  createEmploymentFields,
+  getServiceSpan,
+} from '@/tools/national/shared/employment';
+import { sumAmounts } from '@/tools/shared/breakdowns';
 
 const REASONS = Object.keys(data.multipliers) as (keyof typeof data.multipliers)[];
 const SCALES = { severance: data.severanceScale, serviceAward: data.serviceAwardScale };
@@ -33,7 +37,7 @@ export default defineTool({
 
   calculateResult({ wage, reason, entitlements, startDate, endDate }) {
     if (endDate < startDate) return END_BEFORE_START;
-    const { span } = measureService({ startDate, endDate });
+    const span = getServiceSpan(startDate, endDate);
     const createRow = (label: string, part: keyof typeof SCALES): BreakdownRow => {
       const step = SCALES[part].findLast(({ fromYears }) => span.years >= fromYears);
       const monthCount = multiply(step?.wageMonths ?? 0, data.multipliers[reason][part]);
@@ -45,7 +49,7 @@ export default defineTool({
       createRow('asia.severance.serviceAward', 'serviceAward'),
       { label: 'asia.severance.entitlements', amount: entitlements },
     ];
-    const gross = sum(rows.map(({ amount }) => amount));
+    const gross = sumAmounts(rows);
     const tax = roundMoney(sumSlices(sliceByBrackets(gross, data.taxBrackets)));
 
     return {

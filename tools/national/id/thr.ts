@@ -20,7 +20,7 @@ export default defineTool({
     const label = 'asia.thr.title';
     if (monthCount.lt(data.minimumMonths)) {
       const duration = asCount('common.months', data.minimumMonths);
-      const caption = asMessage('asia.result.minimumService', { duration });
+      const caption = asMessage('result.serviceTooShort', { duration });
       return { headline: { label, value: 'result.notEligible', caption }, blocks: [] };
     }
     const countedMonths = min(monthCount, data.fullEntitlementMonths);

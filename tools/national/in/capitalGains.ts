@@ -1,5 +1,5 @@
 import data from '@/data/national/in/capitalGains.json';
-import { add, subtract, toDecimal } from '@/lib/decimal';
+import { add, subtract } from '@/lib/decimal';
 import { asDate, asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { choiceField, dateField, defineTool, moneyField, percentField } from '@/tools/framework';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
@@ -64,7 +64,7 @@ export default defineTool({
       return { fieldId: 'slabPercent', message: 'asia.capitalGains.slabRateNeeded' };
     }
     const baseTax = getPercentAmount(taxableGain, percent);
-    const cess = getPercentAmount(baseTax, toDecimal(data.cessPercent));
+    const cess = getPercentAmount(baseTax, data.cessPercent);
     const tax = add(baseTax, cess);
     const needsGrandfatheredValue =
       inputs.asset === 'equity' &&
@@ -80,7 +80,7 @@ export default defineTool({
           : 'asia.capitalGains.noGain',
         figures: [
           {
-            label: gain.lt(0) ? 'asia.capitalGains.loss' : 'asia.capitalGains.gain',
+            label: gain.lt(0) ? 'result.loss' : 'result.gain',
             value: asMoney(gain.abs()),
           },
           { label: 'result.taxablePart', value: asMoney(taxableGain) },
@@ -95,7 +95,7 @@ export default defineTool({
         gain.gt(0) && {
           type: 'breakdown',
           title: 'result.whereItGoes',
-          start: { label: 'asia.capitalGains.gain', amount: gain },
+          start: { label: 'result.gain', amount: gain },
           rows: [
             {
               label: 'tax.line.incomeTax',

@@ -1,9 +1,10 @@
 import data from '@/data/national/in/ctc.json';
-import { ZERO, add, divide, fromPercent, max, multiply, subtract, sum } from '@/lib/decimal';
+import { ZERO, add, divide, fromPercent, max, multiply, subtract } from '@/lib/decimal';
 import { asMessage, asMoney } from '@/lib/quantity';
 import { calculateTakeHomePay } from '@/lib/tax';
 import { choiceField, defineTool, moneyField, percentField, toggleField } from '@/tools/framework';
-import { requireRateTable, createTaxRegionField } from '@/tools/shared/taxLines';
+import { createTaxRegionField, requireRateTable } from '@/tools/national/shared/rateTable';
+import { sumAmounts } from '@/tools/shared/breakdowns';
 import { getAccruedGratuity } from './gratuityFormula';
 import { WAGE_BASIS_OPTIONS, getMonthlyContribution, type WageBasis } from './providentFund';
 import { createDeductionFields } from './taxFields';
@@ -61,7 +62,7 @@ export default defineTool({
       { label: 'taxAsia.line.professionalTax', amount: pay.localTax },
       { label: 'tax.line.healthInsurance', amount: pay.socialContributions },
     ].filter(({ amount }) => amount.gt(0));
-    const inHand = subtract(ctc, sum(rows.map(({ amount }) => amount)));
+    const inHand = subtract(ctc, sumAmounts(rows));
 
     return {
       headline: {

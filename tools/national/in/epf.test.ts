@@ -36,6 +36,6 @@ test('a voluntary contribution is on the full wage', () => {
 
 test('refuses a retirement age that is not in the future', () => {
   expect(getFieldErrors(epf, { ...EXAMPLE, age: '58' })).toEqual({
-    retirementAge: 'asia.field.retirementAgeTooLow',
+    retirementAge: 'field.error.retirementAgeTooLow',
   });
 });

@@ -10,6 +10,7 @@ import {
   percentField,
   toggleField,
 } from '@/tools/framework';
+import { RETIREMENT_AGE_CONFLICT } from '@/tools/shared/ages';
 import { summarizeAccount } from './accountBlocks';
 import { WAGE_BASIS_OPTIONS, getMonthlyContribution } from './providentFund';
 import { projectYearlyAccount } from './yearlyAccount';
@@ -53,7 +54,7 @@ export default defineTool({
 
   calculateResult(inputs) {
     if (inputs.retirementAge.lte(inputs.age)) {
-      return { fieldId: 'retirementAge', message: 'asia.field.retirementAgeTooLow' };
+      return RETIREMENT_AGE_CONFLICT;
     }
     const getMonthlyShares = (year: number): Record<'own' | 'employer' | 'pension', Decimal> => {
       const wage = compound(inputs.wage, fromPercent(inputs.payRise), year - 1);

@@ -1,5 +1,5 @@
 import data from '@/data/national/in/goldJewellery.json';
-import { add, divide, multiply, roundMoney, sum, toDecimal } from '@/lib/decimal';
+import { add, divide, multiply, roundMoney, sum } from '@/lib/decimal';
 import { asLiteral, asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { choiceField, defineTool, moneyField, numberField, percentField } from '@/tools/framework';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
@@ -45,7 +45,7 @@ export default defineTool({
       total: makingAmount,
     }[makingBasis];
     const beforeTax = sum([goldValue, making, extras]);
-    const tax = getPercentAmount(beforeTax, toDecimal(data.gstPercent));
+    const tax = getPercentAmount(beforeTax, data.gstPercent);
     const total = add(beforeTax, tax);
     const taxDetail = asMessage('result.rateOnAmount', {
       rate: asPercent(data.gstPercent),

@@ -4,8 +4,12 @@ import { describeSpan } from '@/lib/dates/describe';
 import { divide, min, round } from '@/lib/decimal';
 import { asCount, asMessage, asMoney, asNumber } from '@/lib/quantity';
 import { choiceField, defineTool, moneyField } from '@/tools/framework';
-import { createEmploymentFields } from '@/tools/shared/employmentPeriod';
-import { END_BEFORE_START, measureService } from '@/tools/shared/serviceDates';
+import {
+  END_BEFORE_START,
+  createEmploymentFields,
+  getServiceSpan,
+  getServiceYears,
+} from '@/tools/national/shared/employment';
 import { getAccruedGratuity } from './gratuityFormula';
 
 function countRoundedYears({ years, months, days }: CalendarSpan): number {
@@ -35,18 +39,18 @@ export default defineTool({
 
   calculateResult({ wage, contract, ...dates }) {
     if (dates.endDate < dates.startDate) return END_BEFORE_START;
-    const { span, exactYears } = measureService(dates);
+    const span = getServiceSpan(dates.startDate, dates.endDate);
     const label = 'asia.gratuity.title';
-    const figures = [{ label: 'asia.result.service', value: describeSpan(span) }];
+    const figures = [{ label: 'result.lengthOfService', value: describeSpan(span) }];
     if (span.years < data.minimumYears[contract]) {
       const duration = asCount('common.years', data.minimumYears[contract]);
-      const caption = asMessage('asia.result.minimumService', { duration });
+      const caption = asMessage('result.serviceTooShort', { duration });
       return {
         headline: { label, value: 'result.notEligible', caption, figures },
         blocks: [{ type: 'notice', tone: 'info', text: 'asia.gratuity.exceptions' }],
       };
     }
-    const yearCount = contract === 'fixedTerm' ? exactYears : countRoundedYears(span);
+    const yearCount = contract === 'fixedTerm' ? getServiceYears(dates) : countRoundedYears(span);
     const accrued = getAccruedGratuity(wage, yearCount);
     const dailyPay = divide(wage, data.workingDaysPerMonth);
 

@@ -28,7 +28,7 @@ export default defineTool({
     const received = multiply(allowance, monthCount);
     const salaryPercent = toDecimal(isMetro ? data.metroSalaryPercent : data.otherSalaryPercent);
     const salaryLimit = getPercentAmount(salary, salaryPercent);
-    const rentOffset = getPercentAmount(salary, toDecimal(data.rentOffsetPercent));
+    const rentOffset = getPercentAmount(salary, data.rentOffsetPercent);
     const rentLimit = max(subtract(multiply(rent, monthCount), rentOffset), 0);
     const exempt = min(received, min(salaryLimit, rentLimit));
 

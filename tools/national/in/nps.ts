@@ -1,9 +1,10 @@
 import data from '@/data/national/in/nps.json';
-import { fromPercent, min, multiply, subtract, toDecimal } from '@/lib/decimal';
+import { fromPercent, min, multiply, subtract } from '@/lib/decimal';
 import { getMonthlyRate } from '@/lib/finance/compounding';
 import { createRisingAmount, projectByYear } from '@/lib/finance/yearlySavings';
 import { asMessage, asMoney } from '@/lib/quantity';
 import { defineTool, integerField, moneyField, percentField } from '@/tools/framework';
+import { RETIREMENT_AGE_CONFLICT } from '@/tools/shared/ages';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
 import { summarizeAccount } from './accountBlocks';
 
@@ -45,7 +46,7 @@ export default defineTool({
     annuityRate: percentField({ label: 'asia.nps.annuityRate', max: '15', default: '6' }),
     balance: moneyField({ label: 'field.currentBalance', isOptional: true, isAdvanced: true }),
     depositRise: percentField({
-      label: 'asia.nps.depositRise',
+      label: 'field.yearlyDepositRise',
       max: '30',
       isOptional: true,
       isAdvanced: true,
@@ -54,7 +55,7 @@ export default defineTool({
 
   calculateResult(inputs) {
     if (inputs.retirementAge.lte(inputs.age)) {
-      return { fieldId: 'retirementAge', message: 'asia.field.retirementAgeTooLow' };
+      return RETIREMENT_AGE_CONFLICT;
     }
     const yearCount = subtract(inputs.retirementAge, inputs.age).toNumber();
     const { points } = projectByYear({
@@ -67,7 +68,7 @@ export default defineTool({
     const { balance, figures, blocks } = summarizeAccount(points, 'result.growth');
     const annuity = getPercentAmount(balance, inputs.annuityPercent);
     const lumpSum = subtract(balance, annuity);
-    const taxFree = min(lumpSum, getPercentAmount(balance, toDecimal(data.taxFreeLumpSumPercent)));
+    const taxFree = min(lumpSum, getPercentAmount(balance, data.taxFreeLumpSumPercent));
     const pension = multiply(annuity, getMonthlyRate(inputs.annuityRate));
 
     return {

@@ -6,22 +6,17 @@ const EXAMPLE = { deposit: '150000' };
 const calculateWith = (overrides) => calculate(ppf, { ...EXAMPLE, ...overrides });
 
 test('yearly deposits earn interest for the whole year', () => {
-  expect(getFigure(calculateWith(), 'asia.smallSavings.maturityValue')).toEqual('4068209.22');
+  expect(getFigure(calculateWith(), 'result.maturityAmount')).toEqual('4068209.22');
 });
 
 test('monthly deposits earn interest from their own month', () => {
   expect(
-    getFigure(
-      calculateWith({ deposit: '12500', frequency: 'monthly' }),
-      'asia.smallSavings.maturityValue',
-    ),
+    getFigure(calculateWith({ deposit: '12500', frequency: 'monthly' }), 'result.maturityAmount'),
   ).toEqual('3944599.22');
 });
 
 test('deposits continue through extensions', () => {
-  expect(getFigure(calculateWith({ term: '25' }), 'asia.smallSavings.maturityValue')).toEqual(
-    '10308014.97',
-  );
+  expect(getFigure(calculateWith({ term: '25' }), 'result.maturityAmount')).toEqual('10308014.97');
 });
 
 test('refuses monthly deposits above the yearly limit', () => {

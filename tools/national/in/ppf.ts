@@ -26,7 +26,7 @@ export default defineTool({
     const { balance, figures, blocks } = summarizeAccount(points);
     return {
       headline: {
-        label: 'asia.smallSavings.maturityValue',
+        label: 'result.maturityAmount',
         value: asMoney(balance),
         caption: asMessage('asia.smallSavings.taxFreeAfter', {
           duration: asDuration(termYears * 12),

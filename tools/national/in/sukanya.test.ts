@@ -6,7 +6,7 @@ const EXAMPLE = { deposit: '150000', age: '2' };
 const calculateWith = (overrides) => calculate(sukanya, { ...EXAMPLE, ...overrides });
 
 test('the account earns interest until maturity', () => {
-  expect(getFigure(calculateWith(), 'asia.smallSavings.maturityValue')).toEqual('7182119.17');
+  expect(getFigure(calculateWith(), 'result.maturityAmount')).toEqual('7182119.17');
 });
 
 test('deposits stop after 15 years', () => {

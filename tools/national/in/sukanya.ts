@@ -1,5 +1,5 @@
 import data from '@/data/national/in/sukanya.json';
-import { ZERO, toDecimal } from '@/lib/decimal';
+import { ZERO } from '@/lib/decimal';
 import { asCount, asDuration, asMessage, asMoney, asNumber } from '@/lib/quantity';
 import { defineTool, integerField } from '@/tools/framework';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
@@ -26,7 +26,7 @@ export default defineTool({
 
     return {
       headline: {
-        label: 'asia.smallSavings.maturityValue',
+        label: 'result.maturityAmount',
         value: asMoney(balance),
         caption: asMessage('asia.smallSavings.taxFreeAfter', {
           duration: asDuration(data.termYears * 12),
@@ -45,7 +45,7 @@ export default defineTool({
             { label: 'asia.sukanya.maturityAge', value: asNumber(age + data.termYears) },
             {
               label: asMessage('asia.sukanya.withdrawal', { age: asNumber(data.withdrawalAge) }),
-              value: asMoney(getPercentAmount(priorBalance, toDecimal(data.withdrawalPercent))),
+              value: asMoney(getPercentAmount(priorBalance, data.withdrawalPercent)),
             },
           ],
         },

@@ -1,7 +1,7 @@
 /** Fields whose labels and limits come from India's rate table. */
 import { asLiteral, asMessage, asMoney } from '@/lib/quantity';
 import { moneyField, type NumberField } from '@/tools/framework';
-import { requireRateTable } from '@/tools/shared/taxLines';
+import { requireRateTable } from '@/tools/national/shared/rateTable';
 
 /** The ids of the rate table's options that only the old regime deducts. */
 type DeductionId =

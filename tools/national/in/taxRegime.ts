@@ -2,8 +2,12 @@ import { subtract } from '@/lib/decimal';
 import { asMessage, asMoney } from '@/lib/quantity';
 import { calculateTakeHomePay, type TakeHomePay } from '@/lib/tax';
 import { defineTool, integerField, moneyField, type ComparisonRow } from '@/tools/framework';
+import {
+  createTaxRegionField,
+  getLineAmount,
+  requireRateTable,
+} from '@/tools/national/shared/rateTable';
 import { createCostRow } from '@/tools/shared/costRows';
-import { getLineAmount, requireRateTable, createTaxRegionField } from '@/tools/shared/taxLines';
 import { createDeductionFields } from './taxFields';
 
 const REGIMES = ['new', 'old'] as const;

@@ -1,5 +1,6 @@
 /** EPF, PPF and Sukanya Samriddhi accounts accrue simple interest monthly and credit it yearly. */
 import { ONE, ZERO, add, ceil, divide, fromPercent, multiply, type Decimal } from '@/lib/decimal';
+import { getSimpleInterest } from '@/lib/finance/interest';
 import { projectSavings, type SavingsPoint } from '@/lib/finance/savings';
 import { asDate, asMessage } from '@/lib/quantity';
 import {
@@ -40,7 +41,11 @@ interface SmallSavingsFields {
 export function projectYearlyAccount(account: YearlyAccount): SavingsPoint[] {
   const { openingBalance, yearCount, getDeposit } = account;
   const rate = fromPercent(account.interestPercent);
-  const firstYearRate = divide(multiply(rate, INTEREST_MONTHS[account.depositTiming]), 12);
+  const firstYearRate = getSimpleInterest(
+    ONE,
+    account.interestPercent,
+    INTEREST_MONTHS[account.depositTiming],
+  );
   const plan = { openingBalance, periodCount: yearCount };
   const depositPoints = projectSavings({ ...plan, rate: ZERO, getDeposit });
   const balancePoints = projectSavings({
@@ -70,7 +75,7 @@ export function createSmallSavingsFields(
       example: toDeposit(scheme.maxYearlyDeposit),
     }),
     frequency: choiceField({
-      label: 'asia.smallSavings.frequency',
+      label: 'field.frequency',
       options: [
         { id: 'yearly', label: 'period.yearly' },
         { id: 'monthly', label: 'period.monthly' },

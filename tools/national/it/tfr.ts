@@ -1,4 +1,4 @@
-import figures from '@/data/national/it/tfr.json';
+import data from '@/data/national/it/tfr.json';
 import {
   ONE,
   ZERO,
@@ -20,28 +20,28 @@ import { asCount, asMessage, asMoney } from '@/lib/quantity';
 import { sliceByBrackets, sumSlices } from '@/lib/rules/brackets';
 import type { RateTable } from '@/lib/tax';
 import { defineTool, integerField, moneyField, percentField } from '@/tools/framework';
+import { requireRateTable } from '@/tools/national/shared/rateTable';
+import { createNetBreakdown } from '@/tools/shared/breakdowns';
 import { formatElapsedMonths, toMonthlySeries } from '@/tools/shared/charts';
-import { requireRateTable } from '@/tools/shared/taxLines';
-import { createNetBreakdown } from '@/tools/shared/totalledBreakdowns';
 
 function getYearlyAccrual(salary: Decimal): Decimal {
   const contribution = multiply(
-    min(salary, figures.contributionCeiling),
-    fromPercent(figures.contributionPercent),
+    min(salary, data.contributionCeiling),
+    fromPercent(data.contributionPercent),
   );
-  return subtract(divide(salary, figures.salaryDivisor), contribution);
+  return subtract(divide(salary, data.salaryDivisor), contribution);
 }
 
 /** The yearly revaluation as a fraction, after the tax that is taken from it each year. */
 function getNetRevaluationRate(inflationPercent: Decimal): Decimal {
-  const { fixedPercent, inflationSharePercent, taxPercent } = figures.revaluation;
+  const { fixedPercent, inflationSharePercent, taxPercent } = data.revaluation;
   const percent = add(fixedPercent, multiply(inflationPercent, fromPercent(inflationSharePercent)));
   return multiply(fromPercent(percent), subtract(ONE, fromPercent(taxPercent)));
 }
 
 function getTaxCredit(referenceIncome: Decimal): Decimal {
   return sum(
-    figures.creditTapers.map(({ amount, from, to }) =>
+    data.creditTapers.map(({ amount, from, to }) =>
       multiply(amount, clamp(divide(subtract(to, referenceIncome), to - from), ZERO, ONE)),
     ),
   );
@@ -49,7 +49,7 @@ function getTaxCredit(referenceIncome: Decimal): Decimal {
 
 /** Separate taxation: the accruals bear the average rate of the reference income. */
 function getSeparateTax(accrued: Decimal, yearCount: number, table: RateTable): Decimal {
-  const referenceIncome = divide(multiply(accrued, figures.referenceIncomeMultiple), yearCount);
+  const referenceIncome = divide(multiply(accrued, data.referenceIncomeMultiple), yearCount);
   const averageRate = divide(
     sumSlices(sliceByBrackets(referenceIncome, table.brackets)),
     referenceIncome,
@@ -135,5 +135,5 @@ export default defineTool({
     'assumption.limitsUnchanged',
   ],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

@@ -1,11 +1,11 @@
-import figures from '@/data/national/it/tredicesima.json';
+import data from '@/data/national/it/tredicesima.json';
 import { divide, min, multiply, roundMoney, subtract, type Decimal } from '@/lib/decimal';
 import { asLiteral, asMoney } from '@/lib/quantity';
 import { sliceByBrackets, sumSlices } from '@/lib/rules/brackets';
 import { calculateTakeHomePay, type RateTable } from '@/lib/tax';
 import { defineTool, integerField, moneyField } from '@/tools/framework';
-import { getLineAmount, requireRateTable } from '@/tools/shared/taxLines';
-import { createNetBreakdown } from '@/tools/shared/totalledBreakdowns';
+import { getLineAmount, requireRateTable } from '@/tools/national/shared/rateTable';
+import { createNetBreakdown } from '@/tools/shared/breakdowns';
 
 /** Payroll applies a twelfth of each yearly bracket to the payment, without credits. */
 function getWithholding(taxable: Decimal, table: RateTable): Decimal {
@@ -23,17 +23,17 @@ export default defineTool({
     months: integerField({
       label: 'field.monthsWorked',
       min: '1',
-      max: String(figures.accrualMonthCount),
-      default: String(figures.accrualMonthCount),
+      max: String(data.accrualMonthCount),
+      default: String(data.accrualMonthCount),
       hasStepper: true,
     }),
   }),
 
   calculateResult({ salary, months }, { today }) {
     const table = requireRateTable('IT', today);
-    const grossAnnual = multiply(salary, figures.yearlyPaymentCount);
+    const grossAnnual = multiply(salary, data.yearlyPaymentCount);
     const yearlyPay = calculateTakeHomePay(table, { grossAnnual });
-    const gross = roundMoney(divide(multiply(salary, months), figures.accrualMonthCount));
+    const gross = roundMoney(divide(multiply(salary, months), data.accrualMonthCount));
     const contributions = roundMoney(
       divide(multiply(gross, yearlyPay.socialContributions), grossAnnual),
     );
@@ -58,5 +58,5 @@ export default defineTool({
 
   assumptions: ['europe.itTredicesima.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

@@ -1,22 +1,25 @@
-import rules from '@/data/national/mx/aguinaldo.json';
+import data from '@/data/national/mx/aguinaldo.json';
 import { ZERO, max, min, multiply, roundMoney, subtract } from '@/lib/decimal';
 import { asLiteral, asMoney } from '@/lib/quantity';
 import { defineTool, integerField } from '@/tools/framework';
-import { createMonthlySalaryField, prorate } from '@/tools/shared/payslip';
-import { combineWithRateTable, createLineScope } from '@/tools/shared/rateTableLines';
-import { requireRateTable } from '@/tools/shared/taxLines';
-import { createNetBreakdown } from '@/tools/shared/totalledBreakdowns';
+import { createMonthlySalaryField, prorate } from '@/tools/national/shared/payslip';
+import {
+  combineWithRateTable,
+  createLineScope,
+  requireRateTable,
+} from '@/tools/national/shared/rateTable';
+import { createNetBreakdown } from '@/tools/shared/breakdowns';
 import { BONUS_DAYS_FIELD, BORDER_ZONE_FIELD, prorateYearlyDays } from './dailyPay';
 
 export default defineTool({
   getFields: () => ({
     salary: createMonthlySalaryField('18000'),
-    bonusDays: { ...BONUS_DAYS_FIELD, presets: [String(rules.minBonusDays), '20', '30', '40'] },
+    bonusDays: { ...BONUS_DAYS_FIELD, presets: [String(data.minBonusDays), '20', '30', '40'] },
     daysWorked: integerField({
       label: 'latinAmerica.mxAguinaldo.daysWorked',
       min: '1',
       max: '366',
-      default: String(rules.daysInYear),
+      default: String(data.daysInYear),
     }),
     isInBorderZone: BORDER_ZONE_FIELD,
   }),
@@ -27,10 +30,10 @@ export default defineTool({
     const salaryLines = createLineScope(table, { monthlyPay: salary }, { isInBorderZone });
     // On the minimum wage, the legal minimum aguinaldo is exempt even above the UMA limit.
     const minimumWageExemption = salaryLines.getValue('isAboveMinimumWage').isZero()
-      ? prorateYearlyDays(salary, rules.minBonusDays, daysWorked)
+      ? prorateYearlyDays(salary, data.minBonusDays, daysWorked)
       : ZERO;
     const umaExemption = roundMoney(
-      multiply(salaryLines.getValue('dailyUma'), rules.exemptUmaCount),
+      multiply(salaryLines.getValue('dailyUma'), data.exemptUmaCount),
     );
     const exemptBonus = min(gross, max(umaExemption, minimumWageExemption));
     const taxableBonus = subtract(gross, exemptBonus);
@@ -60,7 +63,7 @@ export default defineTool({
           type: 'figures',
           title: 'result.details',
           figures: [
-            { label: 'result.dailyPay', value: asMoney(prorate(salary, 1, rules.daysInMonth)) },
+            { label: 'result.dailyPay', value: asMoney(prorate(salary, 1, data.daysInMonth)) },
             { label: 'result.taxFreePart', value: asMoney(exemptBonus) },
             { label: 'result.taxablePart', value: asMoney(taxableBonus) },
           ],
@@ -71,5 +74,5 @@ export default defineTool({
 
   assumptions: ['latinAmerica.mxAguinaldo.assumption'],
   sources: [],
-  getDataSet: ({ today }) => combineWithRateTable(rules, requireRateTable('MX', today)),
+  getDataSet: ({ today }) => combineWithRateTable(data, requireRateTable('MX', today)),
 });

@@ -1,13 +1,13 @@
-import rules from '@/data/national/mx/aguinaldo.json';
+import data from '@/data/national/mx/aguinaldo.json';
 import { min, multiply, type Decimal, type DecimalValue } from '@/lib/decimal';
 import { integerField, toggleField } from '@/tools/framework';
-import { prorate } from '@/tools/shared/payslip';
+import { prorate } from '@/tools/national/shared/payslip';
 
 export const BONUS_DAYS_FIELD = integerField({
   label: 'latinAmerica.mxAguinaldo.bonusDays',
-  min: String(rules.minBonusDays),
+  min: String(data.minBonusDays),
   max: '180',
-  default: String(rules.minBonusDays),
+  default: String(data.minBonusDays),
 });
 
 export const BORDER_ZONE_FIELD = toggleField({
@@ -22,7 +22,7 @@ export function prorateYearlyDays(
   daysPerYear: DecimalValue,
   daysWorked: DecimalValue,
 ): Decimal {
-  const { daysInMonth, daysInYear } = rules;
+  const { daysInMonth, daysInYear } = data;
   return prorate(
     multiply(monthlySalary, daysPerYear),
     min(daysWorked, daysInYear),

@@ -1,5 +1,5 @@
 import bonusRules from '@/data/national/mx/aguinaldo.json';
-import rules from '@/data/national/mx/finiquito.json';
+import data from '@/data/national/mx/finiquito.json';
 import { addMonths, countDays, getCalendarSpan } from '@/lib/dates/calendar';
 import {
   ZERO,
@@ -9,7 +9,6 @@ import {
   fromPercent,
   multiply,
   roundMoney,
-  sum,
   type Decimal,
 } from '@/lib/decimal';
 import { asCount, asLiteral, asMessage, asMoney } from '@/lib/quantity';
@@ -27,12 +26,15 @@ import {
   END_BEFORE_START,
   createEmploymentFields,
   getServiceSpan,
-} from '@/tools/shared/employmentPeriod';
-import { createMonthlySalaryField, prorate } from '@/tools/shared/payslip';
+} from '@/tools/national/shared/employment';
+import { createMonthlySalaryField, prorate } from '@/tools/national/shared/payslip';
+import {
+  combineWithRateTable,
+  createLineScope,
+  requireRateTable,
+} from '@/tools/national/shared/rateTable';
+import { createSumBreakdown, sumAmounts } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { combineWithRateTable, createLineScope } from '@/tools/shared/rateTableLines';
-import { requireRateTable } from '@/tools/shared/taxLines';
-import { createSumBreakdown } from '@/tools/shared/totalledBreakdowns';
 import { BONUS_DAYS_FIELD, BORDER_ZONE_FIELD, prorateYearlyDays } from './dailyPay';
 
 const { daysInMonth, daysInYear } = bonusRules;
@@ -41,7 +43,7 @@ const REASONS = ['resignation', 'dismissal', 'justCause'] as const;
 const LEAVING_FIELDS = {
   reason: choiceField({
     label: 'field.reasonForLeaving',
-    options: REASONS.map((id) => ({ id, label: `latinAmerica.reason.${id}` })),
+    options: REASONS.map((id) => ({ id, label: `field.leavingReason.${id}` })),
     default: 'resignation',
   }),
   isReinstatementRefused: toggleField({
@@ -64,8 +66,8 @@ const LEAVING_FIELDS = {
   bonusDays: { ...BONUS_DAYS_FIELD, isAdvanced: true },
   holidayPremium: percentField({
     label: 'latinAmerica.holidayBonus',
-    min: String(rules.holiday.minPremiumPercent),
-    default: String(rules.holiday.minPremiumPercent),
+    min: String(data.holiday.minPremiumPercent),
+    default: String(data.holiday.minPremiumPercent),
     isAdvanced: true,
   }),
   isInBorderZone: BORDER_ZONE_FIELD,
@@ -87,7 +89,7 @@ interface Service {
 
 /** `serviceYear` is counted from 1. */
 function getHolidayDays(serviceYear: number): number {
-  const { firstYearDays, stepDays, yearlyStepsUntilYear, laterStepYears } = rules.holiday;
+  const { firstYearDays, stepDays, yearlyStepsUntilYear, laterStepYears } = data.holiday;
   const yearlyStepCount = Math.min(serviceYear, yearlyStepsUntilYear) - 1;
   const laterStepCount = Math.ceil(
     Math.max(serviceYear - yearlyStepsUntilYear, 0) / laterStepYears,
@@ -134,7 +136,7 @@ function listAccruedPay(job: Job, service: Service): BreakdownRow[] {
 function isSeniorityPremiumDue({ reason, startDate, endDate }: Job): boolean {
   return (
     reason !== 'resignation' ||
-    getServiceSpan(startDate, endDate).years >= rules.seniority.minYearsOnResignation
+    getServiceSpan(startDate, endDate).years >= data.seniority.minYearsOnResignation
   );
 }
 
@@ -149,15 +151,15 @@ function getSeniorityPremium(job: Job, service: Service, { today }: ToolContext)
   const dailyPay = clamp(
     divide(job.salary, daysInMonth),
     minimumWage,
-    multiply(minimumWage, rules.seniority.maxMinimumWages),
+    multiply(minimumWage, data.seniority.maxMinimumWages),
   );
-  return roundMoney(multiply(dailyPay, multiply(service.years, rules.seniority.daysPerYear)));
+  return roundMoney(multiply(dailyPay, multiply(service.years, data.seniority.daysPerYear)));
 }
 
 /** Paid on the integrated salary, which includes the aguinaldo and the holiday premium. */
 function listDismissalPay(job: Job, service: Service): BreakdownRow[] {
   if (job.reason !== 'dismissal') return [];
-  const { months, daysPerYear } = rules.unfairDismissal;
+  const { months, daysPerYear } = data.unfairDismissal;
   const benefitDays = add(
     job.bonusDays,
     multiply(service.yearlyHolidayDays, fromPercent(job.holidayPremium)),
@@ -182,7 +184,7 @@ function listDismissalPay(job: Job, service: Service): BreakdownRow[] {
 export default defineTool({
   getFields: ({ today }) => ({
     salary: createMonthlySalaryField('18000'),
-    ...createEmploymentFields(today, `${rules.year}-01-01`),
+    ...createEmploymentFields(today, `${data.year}-01-01`),
     ...LEAVING_FIELDS,
   }),
 
@@ -211,7 +213,7 @@ export default defineTool({
           { label: 'result.dailyPay', value: asMoney(prorate(job.salary, 1, daysInMonth)) },
           {
             label: 'latinAmerica.mxFiniquito.compensation',
-            value: asMoney(sum(compensationRows.map(({ amount }) => amount))),
+            value: asMoney(sumAmounts(compensationRows)),
           },
         ],
       },
@@ -221,7 +223,7 @@ export default defineTool({
           type: 'notice',
           tone: 'info',
           text: asMessage('latinAmerica.mxFiniquito.noSeniorityPremium', {
-            years: asCount('common.years', rules.seniority.minYearsOnResignation),
+            years: asCount('common.years', data.seniority.minYearsOnResignation),
           }),
         },
       ],
@@ -235,7 +237,7 @@ export default defineTool({
   ],
   sources: [],
   getDataSet: ({ today }) => ({
-    ...combineWithRateTable(rules, requireRateTable('MX', today)),
-    sources: rules.sources,
+    ...combineWithRateTable(data, requireRateTable('MX', today)),
+    sources: data.sources,
   }),
 });

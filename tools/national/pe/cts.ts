@@ -1,9 +1,9 @@
-import rules from '@/data/national/pe/cts.json';
+import data from '@/data/national/pe/cts.json';
 import gratificacionRules from '@/data/national/pe/gratificacion.json';
 import { add, multiply } from '@/lib/decimal';
 import { asCount, asMessage, asMoney } from '@/lib/quantity';
 import { defineTool, integerField, moneyField, toggleField } from '@/tools/framework';
-import { prorate } from '@/tools/shared/payslip';
+import { prorate } from '@/tools/national/shared/payslip';
 import {
   MICRO_FIRM_RESULT,
   REGULAR_PAY_FIELDS,
@@ -14,10 +14,10 @@ import {
 export default defineTool({
   getFields: () => ({
     ...REGULAR_PAY_FIELDS,
-    months: createMonthsField(rules.monthsInPeriod),
+    months: createMonthsField(data.monthsInPeriod),
     extraDays: integerField({
       label: 'latinAmerica.peCts.extraDays',
-      max: String(rules.daysInMonth - 1),
+      max: String(data.daysInMonth - 1),
       isOptional: true,
     }),
     hasFullGratificacion: toggleField({
@@ -35,21 +35,21 @@ export default defineTool({
   calculateResult(inputs) {
     const { regime } = inputs;
     if (regime === 'micro') return MICRO_FIRM_RESULT;
-    const dayCount = add(multiply(inputs.months, rules.daysInMonth), inputs.extraDays);
-    if (dayCount.gt(rules.monthsInPeriod * rules.daysInMonth)) {
-      const months = asCount('common.months', rules.monthsInPeriod);
+    const dayCount = add(multiply(inputs.months, data.daysInMonth), inputs.extraDays);
+    if (dayCount.gt(data.monthsInPeriod * data.daysInMonth)) {
+      const months = asCount('common.months', data.monthsInPeriod);
       return { fieldId: 'extraDays', message: asMessage('latinAmerica.peCts.tooLong', { months }) };
     }
     const regularPay = getRegularPay(inputs);
     const gratificacion = inputs.hasFullGratificacion
       ? multiply(regularPay, gratificacionRules.salariesPerPeriod[regime])
       : inputs.lastGratificacion;
-    const gratificacionShare = prorate(gratificacion, 1, rules.gratificacionDivisor);
+    const gratificacionShare = prorate(gratificacion, 1, data.gratificacionDivisor);
     const base = add(regularPay, gratificacionShare);
     const deposit = prorate(
-      multiply(base, rules.salariesPerYear[regime]),
+      multiply(base, data.salariesPerYear[regime]),
       dayCount,
-      rules.daysInMonth * 12,
+      data.daysInMonth * 12,
     );
 
     return {
@@ -57,12 +57,12 @@ export default defineTool({
         label: 'latinAmerica.peCts.deposit',
         value: asMoney(deposit),
         caption: 'latinAmerica.peCts.caption',
-        figures: [{ label: 'latinAmerica.payCounted', value: asMoney(base) }],
+        figures: [{ label: 'result.monthlyPayCounted', value: asMoney(base) }],
       },
       blocks: [
         {
           type: 'breakdown',
-          title: 'latinAmerica.payCounted',
+          title: 'result.monthlyPayCounted',
           rows: [
             { label: 'field.grossPay', amount: regularPay },
             { label: 'latinAmerica.peCts.gratificacionShare', amount: gratificacionShare },
@@ -75,5 +75,5 @@ export default defineTool({
 
   assumptions: ['latinAmerica.peCts.assumption', 'assumption.statutoryMinimum'],
   sources: [],
-  getDataSet: () => rules,
+  getDataSet: () => data,
 });

@@ -1,10 +1,10 @@
-import rules from '@/data/national/pe/gratificacion.json';
+import data from '@/data/national/pe/gratificacion.json';
 import { multiply, toDecimal } from '@/lib/decimal';
 import { asCount, asLiteral, asMoney, asPercent } from '@/lib/quantity';
 import { choiceField, defineTool } from '@/tools/framework';
-import { prorate } from '@/tools/shared/payslip';
+import { prorate } from '@/tools/national/shared/payslip';
+import { createSumBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { createSumBreakdown } from '@/tools/shared/totalledBreakdowns';
 import {
   MICRO_FIRM_RESULT,
   REGULAR_PAY_FIELDS,
@@ -15,7 +15,7 @@ import {
 export default defineTool({
   getFields: () => ({
     ...REGULAR_PAY_FIELDS,
-    months: createMonthsField(rules.monthsInPeriod),
+    months: createMonthsField(data.monthsInPeriod),
     healthCover: choiceField({
       label: 'latinAmerica.peGratificacion.healthCover',
       options: [
@@ -31,11 +31,11 @@ export default defineTool({
     if (regime === 'micro') return MICRO_FIRM_RESULT;
     const regularPay = getRegularPay(inputs);
     const gratificacion = prorate(
-      multiply(regularPay, rules.salariesPerPeriod[regime]),
+      multiply(regularPay, data.salariesPerPeriod[regime]),
       months,
-      rules.monthsInPeriod,
+      data.monthsInPeriod,
     );
-    const bonusPercent = toDecimal(rules.bonusPercent[inputs.healthCover]);
+    const bonusPercent = toDecimal(data.bonusPercent[inputs.healthCover]);
     const earnings = createSumBreakdown('result.total', [
       {
         label: 'latinAmerica.peGratificacion.title',
@@ -54,7 +54,7 @@ export default defineTool({
         label: 'result.youReceive',
         value: asMoney(earnings.total.amount),
         caption: 'latinAmerica.peGratificacion.caption',
-        figures: [{ label: 'latinAmerica.payCounted', value: asMoney(regularPay) }],
+        figures: [{ label: 'result.monthlyPayCounted', value: asMoney(regularPay) }],
       },
       blocks: [earnings],
     };
@@ -62,5 +62,5 @@ export default defineTool({
 
   assumptions: ['latinAmerica.peGratificacion.assumption', 'assumption.statutoryMinimum'],
   sources: [],
-  getDataSet: () => rules,
+  getDataSet: () => data,
 });

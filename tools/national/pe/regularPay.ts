@@ -1,4 +1,4 @@
-import rules from '@/data/national/pe/gratificacion.json';
+import data from '@/data/national/pe/gratificacion.json';
 import { add, fromPercent, multiply, type Decimal } from '@/lib/decimal';
 import {
   choiceField,
@@ -7,7 +7,7 @@ import {
   type NumberField,
   type ToolResult,
 } from '@/tools/framework';
-import { createMonthlySalaryField } from '@/tools/shared/payslip';
+import { createMonthlySalaryField } from '@/tools/national/shared/payslip';
 
 const REGIMES = ['general', 'small', 'micro'] as const;
 
@@ -42,6 +42,6 @@ export function createMonthsField(monthsInPeriod: number): NumberField {
 }
 
 export function getRegularPay(inputs: { salary: Decimal; hasFamilyAllowance: boolean }): Decimal {
-  const familyAllowance = multiply(rules.minimumWage, fromPercent(rules.familyAllowancePercent));
+  const familyAllowance = multiply(data.minimumWage, fromPercent(data.familyAllowancePercent));
   return inputs.hasFamilyAllowance ? add(inputs.salary, familyAllowance) : inputs.salary;
 }

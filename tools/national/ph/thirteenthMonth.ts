@@ -33,7 +33,7 @@ export default defineTool({
     const label = 'asia.thirteenthMonth.title';
     if (monthCount.lt(data.minimumMonths)) {
       const duration = asCount('common.months', data.minimumMonths);
-      const caption = asMessage('asia.result.minimumService', { duration });
+      const caption = asMessage('result.serviceTooShort', { duration });
       return { headline: { label, value: 'result.notEligible', caption }, blocks: [] };
     }
     const earned = subtract(multiply(basic, monthCount), unpaidAmount);

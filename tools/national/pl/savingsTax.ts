@@ -1,18 +1,18 @@
-import figures from '@/data/national/pl/savingsTax.json';
+import data from '@/data/national/pl/savingsTax.json';
 import {
   ZERO,
   add,
   ceil,
-  divide,
   fromPercent,
   multiply,
   roundMoney,
   subtract,
   type Decimal,
 } from '@/lib/decimal';
+import { getSimpleInterest } from '@/lib/finance/interest';
 import { asDuration } from '@/lib/quantity';
 import { choiceField, defineTool, integerField, moneyField, percentField } from '@/tools/framework';
-import { describeTaxedInterest } from '../europeanResults';
+import { describeTaxedInterest } from '@/tools/national/shared/taxedInterest';
 
 interface Interest {
   gross: Decimal;
@@ -29,12 +29,11 @@ function accrueInterest(
   let gross = ZERO;
   let tax = ZERO;
   for (let month = 0; month < monthCount; month += monthsPerCredit) {
-    const yearlyInterest = multiply(add(amount, subtract(gross, tax)), fromPercent(yearlyPercent));
-    const credit = roundMoney(
-      divide(multiply(yearlyInterest, Math.min(monthsPerCredit, monthCount - month)), 12),
-    );
+    const balance = add(amount, subtract(gross, tax));
+    const creditedMonths = Math.min(monthsPerCredit, monthCount - month);
+    const credit = roundMoney(getSimpleInterest(balance, yearlyPercent, creditedMonths));
     gross = add(gross, credit);
-    tax = add(tax, ceil(multiply(credit, fromPercent(figures.taxPercent)), 2));
+    tax = add(tax, ceil(multiply(credit, fromPercent(data.taxPercent)), 2));
   }
   return { gross, tax };
 }
@@ -54,7 +53,7 @@ export default defineTool({
     compounding: choiceField({
       label: 'field.compounding',
       options: [
-        { id: 'atMaturity', label: 'europe.plSavingsTax.atMaturity' },
+        { id: 'atMaturity', label: 'period.atMaturity' },
         { id: 'monthly', label: 'period.monthly' },
         { id: 'yearly', label: 'period.yearly' },
       ],
@@ -71,12 +70,12 @@ export default defineTool({
       grossInterest: gross,
       tax,
       yearlyPercent: rate,
-      taxPercent: figures.taxPercent,
+      taxPercent: data.taxPercent,
       duration: asDuration(monthCount),
     });
   },
 
   assumptions: ['assumption.fixedRate', 'europe.plSavingsTax.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

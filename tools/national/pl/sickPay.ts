@@ -1,4 +1,4 @@
-import figures from '@/data/national/pl/sickPay.json';
+import data from '@/data/national/pl/sickPay.json';
 import {
   ZERO,
   clamp,
@@ -8,7 +8,6 @@ import {
   multiply,
   roundMoney,
   subtract,
-  toDecimal,
   type Decimal,
 } from '@/lib/decimal';
 import { asCount, asMessage, asMoney, asNumber, asPercent } from '@/lib/quantity';
@@ -20,10 +19,10 @@ import {
   toggleField,
   type BreakdownRow,
 } from '@/tools/framework';
+import { createSumBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { createSumBreakdown } from '@/tools/shared/totalledBreakdowns';
 
-const CAUSE_IDS = Object.keys(figures.causes) as (keyof typeof figures.causes)[];
+const CAUSE_IDS = Object.keys(data.causes) as (keyof typeof data.causes)[];
 
 export default defineTool({
   getFields: () => ({
@@ -48,7 +47,7 @@ export default defineTool({
       default: 'illness',
     }),
     isOlder: toggleField({
-      label: asMessage('europe.plSickPay.isOlder', { age: asNumber(figures.olderEmployee.age) }),
+      label: asMessage('europe.plSickPay.isOlder', { age: asNumber(data.olderEmployee.age) }),
       default: false,
       isAdvanced: true,
     }),
@@ -61,11 +60,11 @@ export default defineTool({
   }),
 
   calculateResult({ salary, days, cause, isOlder, earlierDays }) {
-    const { percent, maxDays } = figures.causes[cause];
-    const base = subtract(salary, getPercentAmount(salary, toDecimal(figures.contributionPercent)));
-    const dailyPay = roundMoney(divide(multiply(base, fromPercent(percent)), figures.daysInMonth));
+    const { percent, maxDays } = data.causes[cause];
+    const base = subtract(salary, getPercentAmount(salary, data.contributionPercent));
+    const dailyPay = roundMoney(divide(multiply(base, fromPercent(percent)), data.daysInMonth));
     const paidDays = min(days, maxDays);
-    const employerLimit = isOlder ? figures.olderEmployee.employerDays : figures.employerDays;
+    const employerLimit = isOlder ? data.olderEmployee.employerDays : data.employerDays;
     const employerDays = clamp(subtract(employerLimit, earlierDays), ZERO, paidDays);
     const createRow = (label: string, dayCount: Decimal): BreakdownRow => ({
       label,
@@ -100,5 +99,5 @@ export default defineTool({
 
   assumptions: ['europe.plSickPay.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

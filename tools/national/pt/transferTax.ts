@@ -1,21 +1,12 @@
-import figures from '@/data/national/pt/transferTax.json';
-import {
-  ZERO,
-  add,
-  min,
-  multiply,
-  roundMoney,
-  subtract,
-  toDecimal,
-  type Decimal,
-} from '@/lib/decimal';
+import data from '@/data/national/pt/transferTax.json';
+import { ZERO, add, min, multiply, roundMoney, subtract, type Decimal } from '@/lib/decimal';
 import { asCount, asLiteral, asMessage, asMoney, asNumber } from '@/lib/quantity';
 import { choiceField, defineTool, moneyField, toggleField } from '@/tools/framework';
+import { createPurchaseHeadline } from '@/tools/national/shared/purchaseHeadline';
+import { createSumBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { createSumBreakdown } from '@/tools/shared/totalledBreakdowns';
-import { createPurchaseHeadline } from '../europeanResults';
 
-type Location = typeof figures.locations.mainland;
+type Location = typeof data.locations.mainland;
 
 const PURPOSES = ['mainHome', 'otherHome', 'nonResident'] as const;
 
@@ -25,7 +16,7 @@ const YOUNG_SHARES = { none: '0', half: '0.5', all: '1' };
 /** The band's rate applies to the whole value, less the band's deduction. */
 function getTableTax(value: Decimal, bands: Location['mainHome']): Decimal {
   const band = bands.findLast(({ above }) => value.gt(above));
-  return band ? subtract(getPercentAmount(value, toDecimal(band.percent)), band.deduction) : ZERO;
+  return band ? subtract(getPercentAmount(value, band.percent), band.deduction) : ZERO;
 }
 
 /** What IMT Jovem takes off each tax when every buyer qualifies. */
@@ -39,10 +30,7 @@ function getYoungRelief(
       getTableTax(value, location.mainHome),
       getTableTax(value, location.youngBuyer),
     ),
-    stampTax: getPercentAmount(
-      min(value, location.youngExemptUpTo),
-      toDecimal(figures.stampPercent),
-    ),
+    stampTax: getPercentAmount(min(value, location.youngExemptUpTo), data.stampPercent),
   };
 }
 
@@ -62,7 +50,7 @@ export default defineTool({
     youngBuyers: choiceField({
       label: asLiteral('IMT Jovem'),
       hint: asMessage('europe.ptTransferTax.youngHint', {
-        age: asNumber(figures.youngBuyerMaxAge),
+        age: asNumber(data.youngBuyerMaxAge),
       }),
       options: [
         { id: 'none', label: 'europe.ptTransferTax.young.none' },
@@ -77,10 +65,10 @@ export default defineTool({
   }),
 
   calculateResult({ price, purpose, youngBuyers, isOnIslands, loan }) {
-    const location = figures.locations[isOnIslands ? 'islands' : 'mainland'];
+    const location = data.locations[isOnIslands ? 'islands' : 'mainland'];
     const transferTax =
       purpose === 'nonResident'
-        ? getPercentAmount(price, toDecimal(figures.nonResidentPercent))
+        ? getPercentAmount(price, data.nonResidentPercent)
         : getTableTax(price, location[purpose]);
     const youngShare = purpose === 'mainHome' ? YOUNG_SHARES[youngBuyers] : ZERO;
     const fullRelief = getYoungRelief(price, location);
@@ -95,11 +83,11 @@ export default defineTool({
       },
       {
         label: 'tax.line.stampTax',
-        amount: subtract(getPercentAmount(price, toDecimal(figures.stampPercent)), stampTaxRelief),
+        amount: subtract(getPercentAmount(price, data.stampPercent), stampTaxRelief),
       },
       {
         label: 'europe.ptTransferTax.loanStamp',
-        amount: getPercentAmount(loan, toDecimal(figures.loanStampPercent)),
+        amount: getPercentAmount(loan, data.loanStampPercent),
       },
     ]);
 
@@ -123,9 +111,9 @@ export default defineTool({
 
   assumptions: [
     asMessage('europe.ptTransferTax.assumption', {
-      duration: asCount('common.years', figures.loanMinYears),
+      duration: asCount('common.years', data.loanMinYears),
     }),
   ],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

@@ -1,15 +1,16 @@
 import data from '@/data/national/sa/endOfService.json';
 import { describeSpan } from '@/lib/dates/describe';
-import { divide, multiply, roundMoney, sum, toPercent } from '@/lib/decimal';
+import { divide, multiply, roundMoney, toPercent } from '@/lib/decimal';
 import { asCount, asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { choiceField, defineTool, moneyField } from '@/tools/framework';
+import { createEmploymentFields } from '@/tools/national/shared/employment';
 import {
   UNPAID_DAYS_FIELD,
   listAccrualRows,
   measurePaidService,
-} from '@/tools/shared/endOfService';
-import { createEmploymentFields } from '@/tools/shared/employmentPeriod';
-import type { Service } from '@/tools/shared/serviceDates';
+  type Service,
+} from '@/tools/national/shared/endOfService';
+import { sumAmounts } from '@/tools/shared/breakdowns';
 
 const THIRDS_IN_FULL_AWARD = 3;
 
@@ -34,7 +35,7 @@ export default defineTool({
       hint: 'asia.saEndOfService.reasonHint',
       options: [
         { id: 'contractEnded', label: 'asia.saEndOfService.contractEnded' },
-        { id: 'resignation', label: 'asia.saEndOfService.resignation' },
+        { id: 'resignation', label: 'field.leavingReason.resignation' },
       ],
       default: 'contractEnded',
     }),
@@ -45,7 +46,7 @@ export default defineTool({
     const service = measurePaidService(inputs);
     if ('fieldId' in service) return service;
     const rows = listAccrualRows(service, data.accrualBrackets, inputs.wage);
-    const accrued = sum(rows.map(({ amount }) => amount));
+    const accrued = sumAmounts(rows);
     const thirdCount =
       inputs.reason === 'resignation' ? countThirdsOnResignation(service) : THIRDS_IN_FULL_AWARD;
     const share = divide(thirdCount, THIRDS_IN_FULL_AWARD);
@@ -57,10 +58,10 @@ export default defineTool({
         value: isEligible ? asMoney(roundMoney(multiply(accrued, share))) : 'result.notEligible',
         caption: isEligible
           ? asMessage('asia.saEndOfService.share', { rate: asPercent(toPercent(share)) })
-          : asMessage('asia.result.minimumService', {
+          : asMessage('result.serviceTooShort', {
               duration: asCount('common.years', data.resignation.oneThirdFromYears),
             }),
-        figures: [{ label: 'asia.result.service', value: describeSpan(service.span) }],
+        figures: [{ label: 'result.lengthOfService', value: describeSpan(service.span) }],
       },
       blocks: [
         {

@@ -1,15 +1,16 @@
-import figures from '@/data/national/tr/deposit.json';
+import data from '@/data/national/tr/deposit.json';
 import { addDays, addMonths } from '@/lib/dates/calendar';
-import { divide, fromPercent, multiply, roundMoney, toDecimal, type Decimal } from '@/lib/decimal';
+import { roundMoney, toDecimal, type Decimal } from '@/lib/decimal';
+import { getSimpleInterest } from '@/lib/finance/interest';
 import { asCount } from '@/lib/quantity';
 import { defineTool, integerField, moneyField, percentField } from '@/tools/framework';
+import { describeTaxedInterest } from '@/tools/national/shared/taxedInterest';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { describeTaxedInterest } from '../europeanResults';
 
 /** The tiers are calendar months from the opening date, not day counts. */
 function getWithholdingPercent(openingDate: string, dayCount: number): Decimal {
   const maturityDate = addDays(openingDate, dayCount);
-  const tier = figures.withholding.findLast(
+  const tier = data.withholding.findLast(
     ({ afterMonths }) => maturityDate > addMonths(openingDate, afterMonths),
   );
   if (!tier) throw new RangeError(`dayCount must be at least 1, received ${dayCount}`);
@@ -42,9 +43,7 @@ export default defineTool({
     const taxPercent = customTaxRate.isZero()
       ? getWithholdingPercent(today, days.toNumber())
       : customTaxRate;
-    const grossInterest = roundMoney(
-      divide(multiply(multiply(amount, fromPercent(rate)), days), figures.daysInYear),
-    );
+    const grossInterest = roundMoney(getSimpleInterest(amount, rate, days, data.daysInYear));
     return describeTaxedInterest({
       amount,
       grossInterest,
@@ -57,5 +56,5 @@ export default defineTool({
 
   assumptions: ['europe.trDeposit.assumption'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

@@ -1,14 +1,6 @@
-import figures from '@/data/national/tr/noticePay.json';
+import data from '@/data/national/tr/noticePay.json';
 import { addDays, addMonths } from '@/lib/dates/calendar';
-import {
-  add,
-  divide,
-  multiply,
-  roundMoney,
-  subtract,
-  toDecimal,
-  type Decimal,
-} from '@/lib/decimal';
+import { add, divide, multiply, roundMoney, subtract, type Decimal } from '@/lib/decimal';
 import { asCount, asDuration, asMoney } from '@/lib/quantity';
 import { sliceByBrackets, sumSlices } from '@/lib/rules/brackets';
 import { defineTool, moneyField } from '@/tools/framework';
@@ -17,14 +9,14 @@ import {
   countWholeMonths,
   createEmploymentFields,
   getServiceSpan,
-} from '@/tools/shared/employmentPeriod';
+} from '@/tools/national/shared/employment';
+import { requireRateTable } from '@/tools/national/shared/rateTable';
+import { createNetBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { requireRateTable } from '@/tools/shared/taxLines';
-import { createNetBreakdown } from '@/tools/shared/totalledBreakdowns';
 
 function getNoticeWeeks(startDate: string, endDate: string): number {
   const dayAfterEnd = addDays(endDate, 1);
-  const reachedPeriods = figures.periods.filter(
+  const reachedPeriods = data.periods.filter(
     ({ fromMonths, plusDays }) =>
       addDays(addMonths(startDate, fromMonths), plusDays) <= dayAfterEnd,
   );
@@ -39,7 +31,7 @@ export default defineTool({
       min: '1',
       example: '60000',
     }),
-    ...createEmploymentFields(today, `${figures.year}-01-01`),
+    ...createEmploymentFields(today, `${data.year}-01-01`),
     taxedSoFar: moneyField({
       label: 'europe.trNoticePay.taxedSoFar',
       hint: 'europe.trNoticePay.taxedSoFarHint',
@@ -50,7 +42,7 @@ export default defineTool({
   calculateResult({ salary, startDate, endDate, taxedSoFar }) {
     if (endDate < startDate) return END_BEFORE_START;
     const weekCount = getNoticeWeeks(startDate, endDate);
-    const gross = roundMoney(divide(multiply(salary, weekCount * 7), figures.daysInMonth));
+    const gross = roundMoney(divide(multiply(salary, weekCount * 7), data.daysInMonth));
     const { brackets } = requireRateTable('TR', endDate);
     const getTax = (income: Decimal): Decimal => sumSlices(sliceByBrackets(income, brackets));
     const breakdown = createNetBreakdown({ label: 'result.noticePay', amount: gross }, [
@@ -60,7 +52,7 @@ export default defineTool({
       },
       {
         label: 'tax.line.stampTax',
-        amount: getPercentAmount(gross, toDecimal(figures.stampTaxPercent)),
+        amount: getPercentAmount(gross, data.stampTaxPercent),
       },
     ]);
 
@@ -71,7 +63,7 @@ export default defineTool({
         figures: [
           { label: 'europe.trNoticePay.noticePeriod', value: asCount('common.weeks', weekCount) },
           {
-            label: 'europe.service',
+            label: 'result.lengthOfService',
             value: asDuration(countWholeMonths(getServiceSpan(startDate, endDate))),
           },
         ],
@@ -82,5 +74,5 @@ export default defineTool({
 
   assumptions: ['europe.trNoticePay.assumption', 'assumption.statutoryMinimum'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

@@ -16,7 +16,9 @@ test.each([
   ['2026-06-30', '64948.77'],
   ['2026-07-01', '73729.87'],
 ])('uses the ceiling in force on %s', (endDate, expected) => {
-  expect(getFigure(calculate(tool, { ...HIGH_PAY, endDate }), 'europe.payCounted')).toBe(expected);
+  expect(getFigure(calculate(tool, { ...HIGH_PAY, endDate }), 'result.monthlyPayCounted')).toBe(
+    expected,
+  );
 });
 
 test('warns when a lapsed ceiling limits the pay', () => {
@@ -27,7 +29,7 @@ test('warns when a lapsed ceiling limits the pay', () => {
 
 test('uses an entered ceiling', () => {
   expect(
-    getFigure(calculate(tool, { ...HIGH_PAY, customCeiling: '80000' }), 'europe.payCounted'),
+    getFigure(calculate(tool, { ...HIGH_PAY, customCeiling: '80000' }), 'result.monthlyPayCounted'),
   ).toBe('80000.00');
 });
 

@@ -1,4 +1,4 @@
-import figures from '@/data/national/tr/severance.json';
+import data from '@/data/national/tr/severance.json';
 import { add, divide, min, multiply, roundMoney, toDecimal, type Decimal } from '@/lib/decimal';
 import { asDate, asDuration, asMessage, asMoney } from '@/lib/quantity';
 import { defineTool, moneyField } from '@/tools/framework';
@@ -6,14 +6,14 @@ import {
   END_BEFORE_START,
   countWholeMonths,
   createEmploymentFields,
+  describeShortService,
   getServiceSpan,
-} from '@/tools/shared/employmentPeriod';
+} from '@/tools/national/shared/employment';
+import { createNetBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-import { createNetBreakdown } from '@/tools/shared/totalledBreakdowns';
-import { describeShortService } from '../europeanResults';
 
 function findCeiling(endDate: string): Decimal {
-  const ceiling = figures.ceilings.findLast(({ from }) => from <= endDate);
+  const ceiling = data.ceilings.findLast(({ from }) => from <= endDate);
   if (!ceiling) throw new RangeError(`No ceiling is bundled for endDate ${endDate}`);
   return toDecimal(ceiling.amount);
 }
@@ -26,7 +26,7 @@ export default defineTool({
       min: '1',
       example: '60000',
     }),
-    ...createEmploymentFields(today, `${figures.year}-01-01`),
+    ...createEmploymentFields(today, `${data.year}-01-01`),
     customCeiling: moneyField({
       label: 'europe.trSeverance.ceiling',
       hint: 'europe.overrideHint',
@@ -39,24 +39,23 @@ export default defineTool({
   calculateResult({ salary, startDate, endDate, customCeiling }) {
     if (endDate < startDate) return END_BEFORE_START;
     const span = getServiceSpan(startDate, endDate);
-    if (span.years < figures.minServiceYears)
-      return describeShortService(figures.minServiceYears * 12);
+    if (span.years < data.minServiceYears) return describeShortService(data.minServiceYears * 12);
 
     const ceiling = customCeiling.isZero() ? findCeiling(endDate) : customCeiling;
     const countedPay = min(salary, ceiling);
     const serviceYears = add(
       divide(countWholeMonths(span), 12),
-      divide(span.days, figures.daysInYear),
+      divide(span.days, data.daysInYear),
     );
     const gross = roundMoney(multiply(countedPay, serviceYears));
     const breakdown = createNetBreakdown({ label: 'result.severancePay', amount: gross }, [
       {
         label: 'tax.line.stampTax',
-        amount: getPercentAmount(gross, toDecimal(figures.stampTaxPercent)),
+        amount: getPercentAmount(gross, data.stampTaxPercent),
       },
     ]);
     const isCapped = salary.gt(ceiling);
-    const isCeilingOutdated = customCeiling.isZero() && endDate > figures.validTo;
+    const isCeilingOutdated = customCeiling.isZero() && endDate > data.validTo;
 
     return {
       headline: {
@@ -64,8 +63,8 @@ export default defineTool({
         value: asMoney(breakdown.total.amount),
         caption: isCapped ? 'europe.trSeverance.capped' : undefined,
         figures: [
-          { label: 'europe.service', value: asDuration(countWholeMonths(span)) },
-          { label: 'europe.payCounted', value: asMoney(countedPay) },
+          { label: 'result.lengthOfService', value: asDuration(countWholeMonths(span)) },
+          { label: 'result.monthlyPayCounted', value: asMoney(countedPay) },
         ],
       },
       blocks: [
@@ -74,7 +73,7 @@ export default defineTool({
             type: 'notice',
             tone: 'warning',
             text: asMessage('europe.trSeverance.outdatedCeiling', {
-              date: asDate(figures.validTo),
+              date: asDate(data.validTo),
             }),
           },
         breakdown,
@@ -84,5 +83,5 @@ export default defineTool({
 
   assumptions: ['europe.trSeverance.assumption', 'assumption.statutoryMinimum'],
   sources: [],
-  getDataSet: () => figures,
+  getDataSet: () => data,
 });

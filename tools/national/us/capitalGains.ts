@@ -15,7 +15,7 @@ import { asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { sliceByBrackets, sumSlices } from '@/lib/rules/brackets';
 import { calculateTakeHomePay } from '@/lib/tax';
 import { defineTool, moneyField, toggleField, type ToolResult } from '@/tools/framework';
-import { getLineAmount, requireRateTable } from '@/tools/shared/taxLines';
+import { getLineAmount, requireRateTable } from '@/tools/national/shared/rateTable';
 import { createFilingStatusField } from './filingStatus';
 
 type FilingStatus = keyof typeof data.filingStatuses;
@@ -99,7 +99,7 @@ export default defineTool({
             })
           : undefined,
         figures: [
-          { label: 'anglosphere.capitalGains.gain', value: asMoney(gain) },
+          { label: 'result.gain', value: asMoney(gain) },
           { label: 'result.effectiveRate', value: asPercent(toPercent(divide(tax, gain))) },
         ],
       },
@@ -107,7 +107,7 @@ export default defineTool({
         {
           type: 'breakdown',
           title: 'result.whereItGoes',
-          start: { label: 'anglosphere.capitalGains.gain', amount: gain },
+          start: { label: 'result.gain', amount: gain },
           rows: [
             { label: 'tax.line.federalIncomeTax', amount: incomeTax },
             { label: 'anglosphere.capitalGains.investmentTax', amount: investmentTax },

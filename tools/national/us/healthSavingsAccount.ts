@@ -11,15 +11,16 @@ import {
   toggleField,
   type BreakdownRow,
 } from '@/tools/framework';
-import { formatElapsedMonths, toMonthlySeries } from '@/tools/shared/charts';
+import { createLimitConflict } from '@/tools/national/shared/limits';
 import {
-  createLimitConflict,
   createTaxRegionField,
   getLineAmount,
   getLineSaving,
   requireRateTable,
-} from '@/tools/shared/taxLines';
-import { createReturnField } from '@/tools/shared/workplacePension';
+} from '@/tools/national/shared/rateTable';
+import { createReturnField } from '@/tools/national/shared/workplacePension';
+import { sumAmounts } from '@/tools/shared/breakdowns';
+import { formatElapsedMonths, toMonthlySeries } from '@/tools/shared/charts';
 import { createFilingStatusField } from './filingStatus';
 
 function listSavingRows(
@@ -94,7 +95,7 @@ export default defineTool({
     if (deducted.lt(contribution)) return createLimitConflict('contribution', deducted);
 
     const rows = listSavingRows(before, after, inputs);
-    const taxSaved = sum(rows.map(({ amount }) => amount));
+    const taxSaved = sumAmounts(rows);
     const cost = subtract(contribution, taxSaved);
     const points = projectSavings({
       openingBalance: ZERO,

@@ -4,7 +4,9 @@ import { compound } from '@/lib/finance/compounding';
 import { asDate, asMessage, asMoney, asNumber, asPercent, asYear } from '@/lib/quantity';
 import { requireStep } from '@/lib/rules/steps';
 import { dateField, defineTool, moneyField } from '@/tools/framework';
-import { createReturnField, formatAge } from '@/tools/shared/workplacePension';
+import { createReturnField } from '@/tools/national/shared/workplacePension';
+import { formatAge } from '@/tools/shared/ages';
+import { createYearlySchedule } from '@/tools/shared/schedules';
 
 const PROJECTED_YEAR_COUNT = 25;
 
@@ -94,22 +96,13 @@ export default defineTool({
           ],
           formatX: formatAge,
         },
-        {
-          type: 'schedule',
-          title: 'result.yearByYear',
-          views: [
-            {
-              label: 'period.yearly',
-              columns: ['field.age', 'anglosphere.rmd.withdrawal', 'result.balance'],
-              listRows: () =>
-                distributions.map((item) => [
-                  asNumber(item.age),
-                  asMoney(item.amount),
-                  asMoney(item.closingBalance),
-                ]),
-            },
-          ],
-        },
+        createYearlySchedule(['field.age', 'anglosphere.rmd.withdrawal', 'result.balance'], () =>
+          distributions.map((item) => [
+            asNumber(item.age),
+            asMoney(item.amount),
+            asMoney(item.closingBalance),
+          ]),
+        ),
       ],
     };
   },

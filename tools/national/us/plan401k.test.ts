@@ -56,6 +56,6 @@ test('states the match that is missed', () => {
 
 test('refuses a retirement age that has been reached', () => {
   expect(listErrors({ retirementAge: '57' })).toEqual({
-    retirementAge: 'anglosphere.common.retirementAgeTooLow',
+    retirementAge: 'field.error.retirementAgeTooLow',
   });
 });

@@ -2,13 +2,13 @@ import data from '@/data/national/us/retirementPlans.json';
 import { max, min, subtract, type Decimal } from '@/lib/decimal';
 import { asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { defineTool, moneyField, percentField } from '@/tools/framework';
-import { getPercentAmount } from '@/tools/shared/percentOrAmount';
 import {
-  RETIREMENT_AGE_CONFLICT,
   createCareerFields,
   describeWorkplacePension,
   type Contributions,
-} from '@/tools/shared/workplacePension';
+} from '@/tools/national/shared/workplacePension';
+import { RETIREMENT_AGE_CONFLICT } from '@/tools/shared/ages';
+import { getPercentAmount } from '@/tools/shared/percentOrAmount';
 import { getDeferralLimit } from './deferralLimit';
 
 interface Plan {
@@ -35,7 +35,7 @@ export default defineTool({
       presets: ['3', '6', '10', '15'],
     }),
     matchPercent: percentField({
-      label: 'anglosphere.plan401k.match',
+      label: 'field.employerMatch',
       hint: 'anglosphere.plan401k.matchHint',
       max: '200',
       default: '50',
@@ -43,7 +43,7 @@ export default defineTool({
     }),
     matchLimitPercent: percentField({
       label: 'anglosphere.plan401k.matchLimit',
-      hint: 'anglosphere.plan401k.matchLimitHint',
+      hint: 'field.shareOfSalary',
       default: '6',
       isHalfWidth: true,
     }),

@@ -2,18 +2,15 @@ import data from '@/data/national/us/retirementPlans.json';
 import { ZERO, fromPercent, min, subtract, type Decimal } from '@/lib/decimal';
 import { asLiteral, asMessage, asMoney } from '@/lib/quantity';
 import { defineTool, moneyField, percentField } from '@/tools/framework';
-import { compareAccounts } from '@/tools/shared/accountComparison';
+import { compareAccounts } from '@/tools/national/shared/accountComparison';
+import { createLimitConflict } from '@/tools/national/shared/limits';
 import {
   calculatePayWithLine,
-  createLimitConflict,
   createTaxRegionField,
   requireRateTable,
-} from '@/tools/shared/taxLines';
-import {
-  RETIREMENT_AGE_CONFLICT,
-  createAgeFields,
-  createReturnField,
-} from '@/tools/shared/workplacePension';
+} from '@/tools/national/shared/rateTable';
+import { createAgeFields, createReturnField } from '@/tools/national/shared/workplacePension';
+import { RETIREMENT_AGE_CONFLICT } from '@/tools/shared/ages';
 import { getDeferralLimit } from './deferralLimit';
 import { createFilingStatusField } from './filingStatus';
 

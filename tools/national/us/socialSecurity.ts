@@ -30,7 +30,7 @@ import {
   moneyField,
   type ChartSeries,
 } from '@/tools/framework';
-import { formatAge } from '@/tools/shared/workplacePension';
+import { formatAge } from '@/tools/shared/ages';
 
 interface Claim {
   ageInMonths: number;
