@@ -29,7 +29,7 @@ export function createFakeIndexSource(getNow: () => Date): FakeIndexSource {
       const history = Array.from({ length: MONTH_COUNT - 1 }, (_, index) =>
         inventObservation(seriesId, today, MONTH_COUNT - index),
       );
-      return { seriesId, ...inventObservation(seriesId, today, 1), history };
+      return { seriesId, ...inventObservation(seriesId, today, 1), history, baseYear: 2015 };
     },
   };
   return fake;

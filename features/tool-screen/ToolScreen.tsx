@@ -20,6 +20,8 @@ import { FormCard } from './fields/FormCard';
 import { FormScrollView } from './fields/FormScrollView';
 import { useFormController } from './fields/useFormController';
 import { FormActions } from './FormActions';
+import { PinnedPairs } from './rates/PinnedPairs';
+import { RatesCard } from './rates/RatesCard';
 import { References } from './References';
 import { RelatedTools } from './RelatedTools';
 import { FigureSheet, ResultActions } from './ResultActions';
@@ -43,7 +45,8 @@ function ToolBody({
   state,
 }: ToolScreenProps & { state: ToolState }): ReactNode {
   const { t } = useLocalization();
-  const { context, fields, result, setEntered } = state;
+  const { context, fields, result, exchangeRates, setEntered } = state;
+  const { enterCurrencyPair } = definition;
   const form = useFormController(fields, context.entered, setEntered);
   const [isScrolled, setIsScrolled] = useState(false);
   const [pressedFigure, setPressedFigure] = useState<Figure>();
@@ -86,9 +89,16 @@ function ToolBody({
               }
             />
           )}
+          <RatesCard {...exchangeRates} />
           {sentValue && <SentValueBar value={sentValue} form={form} />}
           <FormCard form={form} />
           <FormActions toolId={tool.id} form={form} />
+          {enterCurrencyPair && (
+            <PinnedPairs
+              currentPair={exchangeRates.pairStates[0]?.pair}
+              onSelect={(pair) => setEntered({ ...context.entered, ...enterCurrencyPair(pair) })}
+            />
+          )}
           {result && <ResultBlocks blocks={result.blocks} />}
           {headline && <ResultActions figure={headline} />}
           {result && <RelatedTools tool={tool} />}

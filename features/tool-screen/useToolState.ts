@@ -6,11 +6,13 @@ import type { EnteredValues, ToolContext, ToolDefinition, ToolResult } from '@/t
 import { readForm, type FormField } from '@/tools/framework/form';
 import { runTool } from '@/tools/framework/run';
 import type { Tool } from '@/tools/registry';
+import { useExchangeRates, type ExchangeRates } from './rates/useExchangeRates';
 
 export interface ToolState {
   context: ToolContext;
   fields: FormField[];
   result: ToolResult | undefined;
+  exchangeRates: ExchangeRates;
   setEntered: (entered: EnteredValues) => void;
 }
 
@@ -41,9 +43,19 @@ export function useToolState(tool: Tool, definition: ToolDefinition): ToolState 
   const region = tool.group === 'everyday' ? homeRegion : toolCountry;
   const today = useToday();
   const isSubscriber = useIsSubscriber();
-  const context = useMemo(
+  const contextWithoutRates = useMemo(
     () => ({ region, today, isSubscriber, entered }),
     [region, today, isSubscriber, entered],
+  );
+  const exchangeRates = useExchangeRates(definition, contextWithoutRates);
+  const { pairStates } = exchangeRates;
+  const context = useMemo(
+    () => ({
+      ...contextWithoutRates,
+      rates: pairStates.flatMap(({ rate }) => rate ?? []),
+      isFetchingRates: pairStates.some(({ status }) => status === 'loading'),
+    }),
+    [contextWithoutRates, pairStates],
   );
 
   // The typed text is drawn first; the calculation follows in a render that can be interrupted.
@@ -56,5 +68,5 @@ export function useToolState(tool: Tool, definition: ToolDefinition): ToolState 
     calculatedContext === context
       ? run.fields
       : readForm(definition.getFields(context), entered).fields;
-  return { context, fields, result: run.result, setEntered };
+  return { context, fields, result: run.result, exchangeRates, setEntered };
 }

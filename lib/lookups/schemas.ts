@@ -29,9 +29,10 @@ export const indexQuoteSchema = v.object({
   seriesId: v.string(),
   ...observationSchema.entries,
   history: v.array(observationSchema),
+  baseYear: v.nullable(v.number()),
 });
 
-/** The latest observation of an index. `history` holds the earlier ones, oldest first. */
+/** An index's latest observation, and the earlier ones from the oldest. `baseYear` averages 100. */
 export type IndexQuote = v.InferOutput<typeof indexQuoteSchema>;
 
 const summarySchema = v.picklist([

@@ -7,7 +7,7 @@ export interface FxSource {
 }
 
 export interface IndexSource {
-  /** `seriesId` is an id in `MARKET_INDICES`. */
+  /** `seriesId` is an id in `SERIES_IDS`. */
   get: (seriesId: string) => Promise<IndexQuote>;
 }
 

@@ -138,6 +138,15 @@ export const EVERYDAY_TOOLS: ToolEntry[] = [
     load: () => require('@/tools/everyday/units').default,
   },
   {
+    id: 'currency',
+    group: 'everyday',
+    textKey: 'currency',
+    icon: 'swap-horizontal-outline',
+    accent: 'teal',
+    relatedIds: ['units', 'tip'],
+    load: () => require('@/tools/everyday/currency').default,
+  },
+  {
     id: 'dates',
     group: 'everyday',
     textKey: 'everydayMeasures.dates',

@@ -1,19 +1,10 @@
-import type { Decimal } from '@/lib/decimal';
+import type { CurrencyPair, ExchangeRate } from '@/lib/lookups/rates';
 import type { Displayable } from '@/lib/quantity';
 import type { Source } from '@/lib/source';
 import type { EnteredValues, Fields, Inputs } from './fields';
 import type { FieldConflict, ToolResult } from './results';
 
-export interface CurrencyPair {
-  base: string;
-  quote: string;
-}
-
-/** One unit of `base` costs `rate` units of `quote`, as of the date `asOf`. */
-export interface ExchangeRate extends CurrencyPair {
-  rate: Decimal;
-  asOf: string;
-}
+export type { CurrencyPair, ExchangeRate };
 
 export interface ToolContext {
   /** The country whose money tools the user is looking at. */
@@ -25,6 +16,7 @@ export interface ToolContext {
   entered: EnteredValues;
   /** The known rates among those that the tool's `listCurrencyPairs` asks for. */
   rates?: readonly ExchangeRate[];
+  isFetchingRates?: boolean;
 }
 
 /** Bundled statutory figures. The screen names `year` on the result card once `validTo` has passed. */
@@ -47,6 +39,10 @@ export interface ToolDefinition<F extends Fields = Fields> {
   getCurrency?(context: ToolContext): string;
   /** The exchange rates that the result needs. The screen shows their dates and can fetch them. */
   listCurrencyPairs?(context: ToolContext): CurrencyPair[];
+  /** Fetches rates on opening and on a change of pair. Otherwise only a press fetches them. */
+  fetchesRatesAutomatically?: boolean;
+  /** The entered values that select `pair`. With it, the screen offers pinned pairs. */
+  enterCurrencyPair?(pair: CurrencyPair): EnteredValues;
 }
 
 /** Infers the type of `calculateResult`'s inputs from `getFields`. */
