@@ -6,6 +6,7 @@ import { provenanceSchema, sourceSchema } from '@/lib/source';
 const idSchema = v.pipe(v.string(), v.regex(/^[a-z][A-Za-z0-9]*$/));
 const messageKeySchema = v.pipe(v.string(), v.regex(/^[a-z]\w*(\.\w+)+$/));
 const dateSchema = v.pipe(v.string(), v.isoDate());
+const numberOrFormulaSchema = v.union([v.number(), v.string()]);
 const fractionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 
 /** `label` is a translation key; `name` is an official name such as EPF, shown as it is. */
@@ -100,7 +101,17 @@ const selfEmploymentSchema = v.strictObject({
   options: v.optional(v.array(optionSchema)),
   lines: v.array(lineSchema),
   /** Advance payments a year. */
-  instalmentCount: v.number(),
+  instalmentCount: numberOrFormulaSchema,
+  /** The revenue above which the regime `name` ends, where the table has no rules to fall back on. */
+  revenueLimit: v.optional(
+    v.strictObject({
+      name: v.string(),
+      when: v.optional(v.string()),
+      value: numberOrFormulaSchema,
+    }),
+  ),
+  /** `when` is true while the lines apply the standard rules in place of the regime `name`. */
+  fallback: v.optional(v.strictObject({ name: v.string(), when: v.string() })),
   assumptions: v.array(assumptionSchema),
   sources: v.pipe(v.array(sourceSchema), v.nonEmpty()),
   provenance: provenanceSchema,

@@ -1,9 +1,9 @@
 import { ZERO, add, roundMoney, subtract, sum, type Decimal } from '@/lib/decimal';
 import type { BracketSlice } from '@/lib/rules/brackets';
-import { createScope } from '@/lib/rules/scope';
+import { createScope, type Scope } from '@/lib/rules/scope';
 import { findLocalTax, findRegion, resolveOptions, type PayInput } from './inputs';
 import { listLines } from './lines';
-import type { RateTable, TaxLineKind } from './schema';
+import type { RateTable, TaxLine, TaxLineKind } from './schema';
 
 export interface PayLine {
   id: string;
@@ -31,7 +31,15 @@ export interface TakeHomePay {
   netAnnual: Decimal;
 }
 
-export function calculateTakeHomePay(table: RateTable, input: PayInput): TakeHomePay {
+export function getProfit({ business }: Pick<PayInput, 'business'>): Decimal {
+  return business ? subtract(business.revenue, business.expenses) : ZERO;
+}
+
+/** The lines that apply to `input`, and a scope that evaluates them. */
+export function createPayScope(
+  table: RateTable,
+  input: PayInput,
+): { rules: TaxLine[]; scope: Scope } {
   const { grossAnnual, business } = input;
   if (!grossAnnual.isFinite() || grossAnnual.lt(ZERO)) {
     throw new RangeError(`grossAnnual must be zero or more, received ${grossAnnual.toString()}`);
@@ -39,11 +47,10 @@ export function calculateTakeHomePay(table: RateTable, input: PayInput): TakeHom
   if (business && !table.selfEmployment) {
     throw new RangeError(`Table ${table.country} ${table.year} has no selfEmployment rules`);
   }
-  const profit = business ? subtract(business.revenue, business.expenses) : ZERO;
   const { amounts, choices } = resolveOptions(table, input);
   amounts.set('gross', grossAnnual);
   amounts.set('revenue', business?.revenue ?? ZERO);
-  amounts.set('profit', profit);
+  amounts.set('profit', getProfit(input));
 
   const rules = listLines(table, {
     region: findRegion(table, input.region),
@@ -52,14 +59,11 @@ export function calculateTakeHomePay(table: RateTable, input: PayInput): TakeHom
     isSelfEmployed: business !== undefined,
   });
   const scope = createScope({ rules, amounts, choices, defaultBrackets: table.brackets });
-  const working = rules
-    .filter((line) => line.kind ?? line.label)
-    .map(({ id, kind, label, name }): PayLine => {
-      const amount = roundMoney(scope.getValue(id));
-      return { id, kind, label, name, amount, slices: scope.getSlices(id) };
-    })
-    .filter((line) => !line.amount.isZero());
+  return { rules, scope };
+}
 
+/** Totals the lines of `working` by kind, and takes them from `income`. */
+export function summarizePay(income: Decimal, working: PayLine[]): TakeHomePay {
   const lines = working.filter((line) => line.kind);
   const sumKind = (kind: TaxLineKind): Decimal =>
     sum(lines.filter((line) => line.kind === kind).map((line) => line.amount));
@@ -69,6 +73,18 @@ export function calculateTakeHomePay(table: RateTable, input: PayInput): TakeHom
     localTax: sumKind('localTax'),
     otherDeductions: sumKind('otherDeduction'),
   };
-  const netAnnual = subtract(add(grossAnnual, profit), sum(Object.values(totals)));
+  const netAnnual = subtract(income, sum(Object.values(totals)));
   return { lines, working, ...totals, netAnnual };
+}
+
+export function calculateTakeHomePay(table: RateTable, input: PayInput): TakeHomePay {
+  const { rules, scope } = createPayScope(table, input);
+  const working = rules
+    .filter((line) => line.kind ?? line.label)
+    .map(({ id, kind, label, name }): PayLine => {
+      const amount = roundMoney(scope.getValue(id));
+      return { id, kind, label, name, amount, slices: scope.getSlices(id) };
+    })
+    .filter((line) => !line.amount.isZero());
+  return summarizePay(add(input.grossAnnual, getProfit(input)), working);
 }

@@ -15,7 +15,7 @@ const TOTAL_LABELS: Record<TaxLineKind, string> = {
   incomeTax: 'tax.line.incomeTax',
   socialContribution: 'proTools.contributions',
   localTax: 'tax.line.localTax',
-  otherDeduction: 'proTools.payslipCheck.plansAndLoans',
+  otherDeduction: 'proTools.plansAndLoans',
   cashCredit: 'tax.line.cashCredit',
 };
 const KINDS = Object.keys(TOTAL_LABELS) as TaxLineKind[];
