@@ -9,7 +9,7 @@ export interface Instalment {
   balance: Decimal;
 }
 
-export interface LoanTerms {
+interface LoanTerms {
   principal: Decimal;
   monthlyRate: Decimal;
   /** The last instalment, whether this one or an earlier one, clears the balance. */

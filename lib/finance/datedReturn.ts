@@ -10,7 +10,7 @@ export interface CashFlow {
   amount: Decimal;
 }
 
-export interface DatedReturn {
+interface DatedReturn {
   /** A fraction. Of several solutions, it is from the search interval nearest to zero. */
   yearlyRate: Decimal;
   hasOtherSolutions: boolean;

@@ -1,21 +1,21 @@
 import {
+  ceil,
   divide,
   fromPercent,
   multiply,
-  round,
   roundMoney,
   type Decimal,
   type DecimalValue,
 } from '@/lib/decimal';
 
-const EXACT_DECIMAL_PLACES = 18;
+const RATE_DECIMAL_PLACES = 24;
 
 /**
- * One period's interest in whole cents. A recurring `rate` such as 5.5% ÷ 12 is cut at 34 digits,
- * which can leave an exact half cent just short; the first rounding restores it.
+ * One period's interest in whole cents. `rate` is rounded up first, because a recurring one such as
+ * 5.5% ÷ 12 is cut at 34 digits, which can leave an exact half cent just short.
  */
 export function getPeriodInterest(balance: Decimal, rate: Decimal): Decimal {
-  return roundMoney(round(multiply(balance, rate), EXACT_DECIMAL_PLACES));
+  return roundMoney(multiply(balance, ceil(rate, RATE_DECIMAL_PLACES)));
 }
 
 /** Interest without compounding, for `periodCount` months or other parts of a year. Not rounded. */

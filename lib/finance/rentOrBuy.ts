@@ -16,7 +16,7 @@ import { compound, getGrowthRate } from './compounding';
 import { projectSavings } from './savings';
 
 /** Rates are fractions, and yearly unless named otherwise. */
-export interface HousingScenario {
+interface HousingScenario {
   homePrice: Decimal;
   downPayment: Decimal;
   purchaseCosts: Decimal;
@@ -41,7 +41,7 @@ export interface HousingPosition {
   renterNetWorth: Decimal;
 }
 
-export interface HousingProjection {
+interface HousingProjection {
   mortgagePayment: Decimal;
   /** Index 0 is the day of purchase. */
   positions: HousingPosition[];

@@ -1,6 +1,6 @@
 import { ONE, add, multiply, type Decimal } from '@/lib/decimal';
 
-export interface SavingsPlan {
+interface SavingsPlan {
   openingBalance: Decimal;
   /** A fraction per period. */
   rate: Decimal;

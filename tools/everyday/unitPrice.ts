@@ -116,6 +116,7 @@ export default defineTool({
       shelfUnit: createUnitField(unitIds, {
         label: 'everydayMeasures.unitPrice.comparePer',
         default: shelfUnit,
+        hasRegionalDefault: true,
         when: { measure: ['weight', 'volume'] },
       }),
     };

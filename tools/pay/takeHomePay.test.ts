@@ -106,6 +106,14 @@ describe('local tax', () => {
     expect(findBlock(result, 'breakdown').lockedLabel).toBe('tax.line.localTax');
   });
 
+  test.each(['AL', 'IA', 'WV'])(
+    'is said to be left out in %s, whose areas are not listed',
+    (region) => {
+      const result = calculateAsFreeUser({ region, pay: '85000' });
+      expect(result.headline.label).toBe('pay.result.netPayBeforeLocalTax');
+    },
+  );
+
   test('is not mentioned where there is none', () => {
     expect(calculateAsFreeUser({ region: 'TX', pay: '85000' }).headline.label).toBe('field.netPay');
   });

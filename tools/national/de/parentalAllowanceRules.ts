@@ -17,12 +17,12 @@ import { calculateTakeHomePay, type RateTable } from '@/lib/tax';
 import { getLineAmount } from '@/tools/national/shared/rateTable';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
 
-export interface TaxProfile {
+interface TaxProfile {
   taxClass: string;
   churchMember: boolean;
 }
 
-export interface Bonuses {
+interface Bonuses {
   hasSiblingBonus: boolean;
   babyCount: Decimal;
 }

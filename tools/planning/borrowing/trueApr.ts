@@ -35,6 +35,7 @@ export default defineTool({
         { id: 'effective', label: 'result.effectiveRate' },
       ],
       default: NOMINAL_RATE_REGIONS.includes(context.region) ? 'nominal' : 'effective',
+      hasRegionalDefault: true,
     }),
   }),
 

@@ -120,6 +120,7 @@ export default defineTool({
     }),
     compounding: {
       ...createCompoundingField(context.region === 'IN' ? 'quarterly' : 'yearly'),
+      hasRegionalDefault: true,
       when: { mode: 'reinvested' },
     },
     payout: choiceField<Deposit['payout']>({

@@ -43,7 +43,7 @@ export interface RetirementInputs {
   realPayRise: Decimal;
 }
 
-export interface RetirementProjection {
+interface RetirementProjection {
   fund: Decimal;
   /** Savings and all contributions up to retirement. */
   paidIn: Decimal;
