@@ -1,6 +1,11 @@
 import { countDays } from '@/lib/dates/calendar';
+import { asCount, asMessage } from '@/lib/quantity';
 
-export const STALE_AFTER_DAYS = 7;
+const STALE_AFTER_DAYS = 7;
+
+export const STALE_WARNING = asMessage('markets.stale', {
+  days: asCount('common.days', STALE_AFTER_DAYS),
+});
 
 /** Both dates are YYYY-MM-DD. */
 export function isStale(date: string, today: string): boolean {

@@ -10,8 +10,8 @@ import { SPACING } from '@/constants/tokens';
 import { useToday } from '@/context/app';
 import { useLocalization } from '@/context/locale';
 import { describePair, describeRate, getPairKey } from '@/lib/lookups/rates';
-import { STALE_AFTER_DAYS, isStale } from '@/lib/lookups/staleness';
-import { asCount, asDate, asMessage, type Displayable } from '@/lib/quantity';
+import { STALE_WARNING, isStale } from '@/lib/lookups/staleness';
+import { asDate, asMessage, type Displayable } from '@/lib/quantity';
 import type { ExchangeRates, PairState } from './useExchangeRates';
 
 function describeState({ rate, status }: PairState): Displayable {
@@ -56,12 +56,7 @@ function RateRow({ state, onRefresh }: { state: PairState; onRefresh: () => void
           onPress={onRefresh}
         />
       )}
-      {rate && isStale(rate.asOf, today) && (
-        <Notice
-          tone="warning"
-          text={t('currency.rate.stale', { days: asCount('common.days', STALE_AFTER_DAYS) })}
-        />
-      )}
+      {rate && isStale(rate.asOf, today) && <Notice tone="warning" text={t(STALE_WARNING)} />}
     </View>
   );
 }
