@@ -54,14 +54,27 @@ function readKeywords(
 }
 
 function readName(name: string): WordReading {
-  return { keywords: [{ type: 'name', text: name }], length: name.length };
+  return { keywords: [{ type: 'name', text: name.normalize('NFC') }], length: name.length };
 }
 
 /** In a formula, `x`, `k`, `de` and `euro` are variables wherever a variable can stand. */
-function isOperatorInFormula(reading: WordReading, word: string, followsOperand: boolean): boolean {
-  const type = reading.keywords[0]?.type;
-  if (type === 'ignored' || SINGLE_LATIN_LETTER.test(word.toLowerCase())) return false;
-  return followsOperand || type === '√';
+function isKeywordInFormula(
+  { keywords, length }: WordReading,
+  text: string,
+  index: number,
+  followsOperand: boolean,
+): boolean {
+  const type = keywords[0]?.type;
+  const previousCharacter = text[index - 1];
+  if (type === '√') return true;
+  if (!followsOperand || previousCharacter === '-') return false;
+  // Turkish suffixes, as in 1000'in %25'i.
+  if (previousCharacter === "'") return true;
+  if (SINGLE_LATIN_LETTER.test(text.slice(index, index + length).toLowerCase())) {
+    // Polish "z" means "of" only between spaces, so that 2z is still a product.
+    return type === 'of' && previousCharacter === ' ' && text[index + length] === ' ';
+  }
+  return type !== 'ignored';
 }
 
 /** Returns undefined when no word starts at `index`. */
@@ -77,8 +90,8 @@ export function readWord(
   const identifier = matchAt(IDENTIFIER, text, index);
   if (variables === 'inferred') {
     const reading = readKeywords(text, index, word, lexicon);
-    const isOperator = reading && isOperatorInFormula(reading, word, followsOperand);
-    return isOperator ? reading : readName(identifier);
+    const isKeyword = reading && isKeywordInFormula(reading, text, index, followsOperand);
+    return isKeyword ? reading : readName(identifier);
   }
   if (variables.has(identifier)) return readName(identifier);
   if (variables.has(word)) return readName(word);

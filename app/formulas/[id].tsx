@@ -1,0 +1,1 @@
+export { FormulaRoute as default } from '@/features/formulas/routes';

@@ -1,0 +1,1 @@
+export { FormulaEditorRoute as default } from '@/features/formulas/routes';

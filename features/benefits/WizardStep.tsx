@@ -1,0 +1,113 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { SelectField } from '@/components/fields/SelectField';
+import { Notice } from '@/components/Notice';
+import { SPACING } from '@/constants/tokens';
+import { useLocalization } from '@/context/locale';
+import { FormCard } from '@/features/tool-screen/fields/FormCard';
+import { FormScrollView } from '@/features/tool-screen/fields/FormScrollView';
+import {
+  useFormController,
+  type FormController,
+} from '@/features/tool-screen/fields/useFormController';
+import { listStates } from '@/lib/benefits';
+import type { EnteredValues } from '@/tools/framework';
+import type { FormField } from '@/tools/framework/form';
+import { flagUnanswered, isIncomplete, type StepId } from './questions';
+import { StepHeader } from './StepHeader';
+
+interface WizardStepProps {
+  step: StepId;
+  fields: readonly FormField[];
+  entered: EnteredValues;
+  setEntered: (entered: EnteredValues) => void;
+  notice?: string;
+  isLast: boolean;
+  onNext: () => void;
+  onBack?: () => void;
+}
+
+/** The prompt is an option until a state is chosen, so that no picker opens on Alabama. */
+function StateCard({ form }: { form: FormController }): ReactNode {
+  const { t } = useLocalization();
+  const { text = '', error } = form.fields[0] ?? {};
+  const states = listStates().map(({ id, name }) => ({ id, label: name }));
+  return (
+    <Card>
+      <SelectField
+        isSearchable
+        label={t('benefits.field.state')}
+        options={text ? states : [{ id: '', label: t('benefits.field.chooseState') }, ...states]}
+        selectedId={text}
+        error={error && t(error)}
+        onSelect={(id) => form.setText('state', id)}
+      />
+    </Card>
+  );
+}
+
+export function WizardStep({
+  step,
+  fields,
+  entered,
+  setEntered,
+  notice,
+  isLast,
+  onNext,
+  onBack,
+}: WizardStepProps): ReactNode {
+  const { t } = useLocalization();
+  const { bottom } = useSafeAreaInsets();
+  const [hasTriedToContinue, setHasTriedToContinue] = useState(false);
+  const shownFields = hasTriedToContinue ? flagUnanswered(fields) : fields;
+  const form = useFormController(shownFields, entered, setEntered);
+
+  const submitStep = (): void => {
+    const incompleteField = fields.find(isIncomplete);
+    if (!incompleteField) return onNext();
+    setHasTriedToContinue(true);
+    form.focusField(incompleteField.path);
+  };
+
+  return (
+    <>
+      <FormScrollView form={form}>
+        <StepHeader step={step} />
+        {step === 'state' ? <StateCard form={form} /> : <FormCard form={form} />}
+        {step === 'state' && <Notice tone="success" text={t('benefits.privacy')} />}
+        {notice && <Notice tone="info" text={notice} />}
+      </FormScrollView>
+      {!form.focus && (
+        <View style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}>
+          {onBack && (
+            <Button
+              variant="outlined"
+              label={t('common.back')}
+              onPress={onBack}
+              style={styles.back}
+            />
+          )}
+          <Button
+            label={t(isLast ? 'benefits.showResults' : 'common.next')}
+            onPress={submitStep}
+            style={styles.next}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+  back: { minWidth: '30%', maxWidth: '45%' },
+  next: { flex: 1 },
+});
