@@ -9,7 +9,7 @@ const clock = { getNow: (): Date => new Date() };
 registerApp({
   storage: AsyncStorage,
   clock,
-  billing: createStoreBilling(),
+  billing: createStoreBilling(clock.getNow),
   ...createLookupServices(clock.getNow),
   getDeviceLocales: getLocales,
 });

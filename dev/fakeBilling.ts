@@ -40,6 +40,7 @@ export interface FakeBilling extends BillingService {
   subscription: SandboxSubscription | null;
   /** Starts, renews, lapses or removes the subscription, and notifies the update listeners. */
   setSubscriptionState: (state: EntitlementState, planId?: PlanId) => void;
+  emitUpdate: () => void;
 }
 
 export function createFakeBilling(getNow: () => Date): FakeBilling {
@@ -81,6 +82,9 @@ export function createFakeBilling(getNow: () => Date): FakeBilling {
     managementUrl: 'https://example.com/subscriptions',
     setSubscriptionState(state, planId) {
       billing.subscription = state === 'none' ? null : createSandboxSubscription(state, planId);
+      billing.emitUpdate();
+    },
+    emitUpdate() {
       for (const listener of listeners) listener();
     },
     async getPlans() {

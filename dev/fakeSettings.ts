@@ -1,13 +1,13 @@
 /** Stores the state of the fakes under a key that Clear all data leaves alone. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { FakeBilling } from './fakeBilling';
-import type { createFakeLookups } from './fakeLookups';
+import type { FakeLookups } from './fakeLookups';
 
 const STORAGE_KEY = 'sumwell-dev.fakes';
 
-export const FAKE_NAMES = ['billing', 'fx', 'indices', 'weather'] as const;
+const FAKE_NAMES = ['billing', 'fx', 'indices', 'weather'] as const;
 
-export type Fakes = ReturnType<typeof createFakeLookups> & { billing: FakeBilling };
+export type Fakes = FakeLookups & { billing: FakeBilling };
 
 /** Applies the stored state to `fakes`. */
 export async function loadFakeSettings(fakes: Fakes): Promise<{ isPanelHidden: boolean }> {

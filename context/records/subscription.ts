@@ -1,23 +1,19 @@
 import * as v from 'valibot';
+import { timestampSchema } from '@/lib/schemas';
 import { ENTITLEMENT_STATES } from '@/services/billing/billingService';
 import type { CachedEntitlement } from '@/services/billing/entitlement';
 import type { RecordDefinition } from './definition';
 
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
-
 /** Null until the store has granted Pro once. */
 const entitlementRecord: RecordDefinition<CachedEntitlement | null> = {
   schema: v.nullable(
-    v.pipe(
-      v.object({
-        pro: v.boolean(),
-        state: v.picklist(ENTITLEMENT_STATES),
-        expiresAt: v.nullable(timestampSchema),
-        checkedAt: timestampSchema,
-        lastSeenAt: v.optional(timestampSchema),
-      }),
-      v.transform((stored) => ({ ...stored, lastSeenAt: stored.lastSeenAt ?? stored.checkedAt })),
-    ),
+    v.object({
+      pro: v.boolean(),
+      state: v.picklist(ENTITLEMENT_STATES),
+      expiresAt: v.nullable(timestampSchema),
+      checkedAt: timestampSchema,
+      lastFailedAt: v.optional(timestampSchema),
+    }),
   ),
   defaultData: null,
 };

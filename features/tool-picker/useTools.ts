@@ -21,9 +21,12 @@ export function useAvailableTools(): Tool[] {
   );
 }
 
+/** Saved formulas stay open, read-only, to a former subscriber who has some. */
 export function useIsLocked(): (tool: Tool) => boolean {
   const isSubscriber = useIsSubscriber();
-  return (tool) => tool.isSubscriberOnly && !isSubscriber;
+  const hasFormulas = useRecord('formulas', (formulas) => formulas.length > 0);
+  return (tool) =>
+    tool.isSubscriberOnly && !isSubscriber && !(tool.id === 'saved-formulas' && hasFormulas);
 }
 
 /** Opens a tool's route, which shows Upgrade in place of a locked tool. */

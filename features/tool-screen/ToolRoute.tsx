@@ -1,9 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
+import { showToast } from '@/components/Toast';
+import { useLocalization } from '@/context/locale';
 import { AccentProvider } from '@/context/theme';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
-import { useAvailableTools } from '@/features/tool-picker/useTools';
+import { useAvailableTools, useIsLocked } from '@/features/tool-picker/useTools';
+import { UpgradeScreen } from '@/features/upgrade/UpgradeScreen';
 import { Decimal } from '@/lib/decimal';
 import { decimalStringSchema } from '@/lib/schemas';
 import { OWN_SCREENS } from './ownScreens';
@@ -13,7 +16,14 @@ import { ToolScreen } from './ToolScreen';
 export function ToolRoute(): ReactNode {
   const { id, value } = useLocalSearchParams<{ id: string; value?: string }>();
   const tool = useAvailableTools().find((candidate) => candidate.id === id);
+  const isLocked = useIsLocked();
+  const { t } = useLocalization();
   if (!tool) return <NotFoundScreen />;
+  // The route keeps its value, so the tool opens with it as soon as it unlocks.
+  if (isLocked(tool)) {
+    const announcePurchase = (): void => showToast({ text: t('upgrade.outcome.success') });
+    return <UpgradeScreen featureId={tool.id} onPurchased={announcePurchase} />;
+  }
   const parsedValue = v.is(decimalStringSchema, value) ? new Decimal(value) : undefined;
   const sentValue = parsedValue?.isFinite() ? parsedValue : undefined;
   const OwnScreen = OWN_SCREENS[tool.id];

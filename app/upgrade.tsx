@@ -1,0 +1,1 @@
+export { UpgradeRoute as default } from '@/features/upgrade/UpgradeScreen';
