@@ -2,9 +2,9 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const aliases = { '^@/(.*)$': '<rootDir>/$1' };
 const sharedConfig = {
-  // make-plural ships ES modules only.
+  // make-plural ships ES modules only, and the bottom sheet needs the worklets Babel plugin.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(make-plural|'),
+    pattern.replace('(?!(', '(?!(make-plural|@gorhom|'),
   ),
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/dist-'],
 };
