@@ -1,13 +1,12 @@
 /** What the three public lookups return. Adapters produce these, and the caches store them. */
 import * as v from 'valibot';
-import { Decimal } from '@/lib/decimal';
 import { decimalStringSchema, timestampSchema } from '@/lib/schemas';
 
 const dateSchema = v.pipe(v.string(), v.isoDate());
 
 export const positiveDecimalSchema = v.pipe(
   decimalStringSchema,
-  v.check((text) => new Decimal(text).gt(0)),
+  v.check((text) => Number(text) > 0),
 );
 
 export const fxRateSchema = v.object({
