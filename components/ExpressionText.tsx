@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, View, type AccessibilityProps } from 'react-native';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useLocalization } from '@/context/locale';
 import { useTheme } from '@/context/theme';
 import type { Draft } from '@/lib/draft';
 import { localizeAtoms } from '@/lib/expression';
+import { useStableCallback } from './hooks/useStableCallback';
 import { Text, type TextProps } from './Text';
 
 interface ExpressionTextProps extends Omit<TextProps, 'children'> {
@@ -12,6 +13,40 @@ interface ExpressionTextProps extends Omit<TextProps, 'children'> {
   hasCaret: boolean;
   onMoveCursor: (cursor: number) => void;
 }
+
+interface SpanProps {
+  text: string;
+  endIndex: number;
+  onMoveCursor: (cursor: number) => void;
+}
+
+const Span = memo(function Span({ text, endIndex, onMoveCursor }: SpanProps): ReactNode {
+  return (
+    <NativeText
+      accessibilityRole="none"
+      suppressHighlighting
+      onPress={() => onMoveCursor(endIndex)}
+    >
+      {text}
+    </NativeText>
+  );
+});
+
+/** An inline view stands on the baseline, so the caret is lowered to cover the descenders. */
+const Caret = memo(function Caret({
+  fontSize,
+  color,
+}: {
+  fontSize: number;
+  color: string;
+}): ReactNode {
+  const transform = [{ translateY: fontSize * 0.1 }, { scaleY: 1.25 }];
+  return (
+    <View
+      style={{ width: 2, height: fontSize * 0.9, marginLeft: 1, backgroundColor: color, transform }}
+    />
+  );
+});
 
 /** An expression being edited. A tap on a digit, operator or word puts the cursor after it. */
 export function ExpressionText({
@@ -23,25 +58,13 @@ export function ExpressionText({
   const { locale } = useLocalization();
   const { colors } = useTheme();
   const fontSize = props.fontSize ?? TEXT_VARIANTS[props.variant ?? 'body'].fontSize;
+  const moveCursor = useStableCallback(onMoveCursor);
   const spans = localizeAtoms(draft.atoms, locale).map((text, index) => (
-    <NativeText
-      key={index}
-      accessibilityRole="none"
-      suppressHighlighting
-      onPress={() => onMoveCursor(index + 1)}
-    >
-      {text}
-    </NativeText>
+    <Span key={index} text={text} endIndex={index + 1} onMoveCursor={moveCursor} />
   ));
-  // An inline view stands on the baseline, so the caret is lowered to cover the descenders.
-  const caretStyle = {
-    width: 2,
-    height: fontSize * 0.9,
-    marginLeft: 1,
-    transform: [{ translateY: fontSize * 0.1 }, { scaleY: 1.25 }],
-    backgroundColor: props.color === 'onFill' ? colors.onFill : colors.accent,
-  };
-  if (hasCaret) spans.splice(draft.cursor, 0, <View key="caret" style={caretStyle} />);
+  const caretColor = props.color === 'onFill' ? colors.onFill : colors.accent;
+  if (hasCaret)
+    spans.splice(draft.cursor, 0, <Caret key="caret" fontSize={fontSize} color={caretColor} />);
   return <Text {...props}>{spans}</Text>;
 }
 

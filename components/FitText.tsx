@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
-import { LANGUAGES, type Script } from '@/constants/languages';
+import { LANGUAGES, type Language, type Script } from '@/constants/languages';
 import {
   MIN_FONT_SIZE,
   SCRIPT_METRICS,
@@ -33,6 +33,17 @@ export function estimateTextWidth(text: string, script: Script): number {
   return width;
 }
 
+export function fitFontSize(
+  text: string,
+  language: Language,
+  limits: { width: number; minFontSize: number; maxFontSize: number },
+): number {
+  // A view that is not on screen reports a width of zero.
+  const fittedSize =
+    (limits.width || Infinity) / estimateTextWidth(text, LANGUAGES[language].script);
+  return Math.floor(Math.max(limits.minFontSize, Math.min(limits.maxFontSize, fittedSize)));
+}
+
 /** A figure that shrinks to the width of its container, and is never cut. */
 export function FitText({
   children,
@@ -45,12 +56,11 @@ export function FitText({
   const { locale } = useLocalization();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
-  const largestSize = maxFontSize ?? TEXT_VARIANTS[variant].fontSize * fontScale;
-  const fittedSize =
-    width / estimateTextWidth(children, LANGUAGES[props.language ?? locale.language].script);
-  const fontSize = Math.floor(
-    Math.max(minFontSize, Math.min(largestSize, fittedSize || largestSize)),
-  );
+  const fontSize = fitFontSize(children, props.language ?? locale.language, {
+    width,
+    minFontSize,
+    maxFontSize: maxFontSize ?? TEXT_VARIANTS[variant].fontSize * fontScale,
+  });
   return (
     <View style={style} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <Text {...props} variant={variant} fontSize={fontSize} allowFontScaling={false}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   Text as NativeText,
+  StyleSheet,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
@@ -43,6 +44,25 @@ export function getTextStyle(variant: TextVariant, language: Language, size?: nu
   };
 }
 
+const styleCache = new Map<string, TextStyle>();
+
+/** An unchanged style keeps its identity, so a re-render has nothing to compare or resolve. */
+function getCachedStyle(
+  variant: TextVariant,
+  language: Language,
+  size: number | undefined,
+  color: string,
+  textAlign: TextProps['align'],
+): TextStyle {
+  const key = `${variant} ${language} ${size} ${color} ${textAlign}`;
+  const style =
+    styleCache.get(key) ??
+    StyleSheet.create({ text: { ...getTextStyle(variant, language, size), color, textAlign } })
+      .text;
+  styleCache.set(key, style);
+  return style;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -54,8 +74,12 @@ export function Text({
 }: TextProps): ReactNode {
   const { locale } = useLocalization();
   const { colors } = useTheme();
-  const textStyle = getTextStyle(variant, language ?? locale.language, fontSize);
-  return (
-    <NativeText {...props} style={[textStyle, { color: colors[color], textAlign: align }, style]} />
+  const textStyle = getCachedStyle(
+    variant,
+    language ?? locale.language,
+    fontSize,
+    colors[color],
+    align,
   );
+  return <NativeText {...props} style={style ? [textStyle, style] : textStyle} />;
 }

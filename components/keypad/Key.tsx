@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { TouchableWithoutFeedback } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { IconName } from '@/constants/icons';
 import { MOTION_MS, RADII } from '@/constants/tokens';
@@ -40,6 +40,10 @@ interface KeyProps {
   onPress: () => void;
 }
 
+/** The key stays down this long after release, so the display's frame comes before the animation. */
+const RELEASE_DELAY_MS = 60;
+
+/** The pressed state lives in a shared value, so pressing a key does not re-render it. */
 export function Key({ face, height, fontSize, onPress }: KeyProps): ReactNode {
   const styles = useStyles();
   const { settings } = useDatabase();
@@ -62,15 +66,16 @@ export function Key({ face, height, fontSize, onPress }: KeyProps): ReactNode {
   const isWord = face.isLocalized && (face.text?.length ?? 0) > 2;
 
   return (
-    <Pressable
-      role="button"
-      aria-label={face.label}
+    <TouchableWithoutFeedback
+      delayPressIn={0}
+      delayPressOut={RELEASE_DELAY_MS}
       onPressIn={handlePressIn}
       onPressOut={() => pressProgress.set(withTiming(0, { duration: MOTION_MS.press }))}
       onPress={onPress}
-      style={styles.target}
     >
       <Animated.View
+        role="button"
+        aria-label={face.label}
         style={[
           styles.key,
           styles[face.role],
@@ -90,13 +95,15 @@ export function Key({ face, height, fontSize, onPress }: KeyProps): ReactNode {
           </Text>
         )}
       </Animated.View>
-    </Pressable>
+    </TouchableWithoutFeedback>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { flex: 1, userSelect: 'none' },
   key: {
+    flex: 1,
+    cursor: 'pointer',
+    userSelect: 'none',
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

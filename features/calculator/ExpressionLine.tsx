@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { ExpressionText, getCursorActions } from '@/components/ExpressionText';
 import { SPACING, TOUCH_TARGET } from '@/constants/tokens';
-import { useRecord } from '@/context/app';
+import { useDatabase, useRecord } from '@/context/app';
 import { useLocalization } from '@/context/locale';
 import { createDraft } from '@/lib/draft';
 import { localizeAtoms } from '@/lib/expression';
@@ -16,37 +16,47 @@ interface ExpressionLineProps {
 const LONG_ATOM_COUNT = 16;
 const SMALL_FONT_SIZE = 18;
 
-export function ExpressionLine({ onMoveCursor, onPaste }: ExpressionLineProps): ReactNode {
+function Expression({ onMoveCursor }: Pick<ExpressionLineProps, 'onMoveCursor'>): ReactNode {
   const { t, locale } = useLocalization();
   const { draft: typedDraft, isShowingResult } = useRecord('inputLine');
   const lastExpression = useRecord('tape', (entries) => entries.at(-1)?.expression);
-  const scrollRef = useRef<ScrollView>(null);
   const draft = isShowingResult ? createDraft(lastExpression ?? '') : typedDraft;
-  const followCursor = (): void => {
-    if (draft.cursor === draft.atoms.length) scrollRef.current?.scrollToEnd({ animated: false });
-  };
+  return (
+    <ExpressionText
+      accessibilityRole="adjustable"
+      aria-label={t('calculator.expression')}
+      accessibilityValue={{ text: localizeAtoms(draft.atoms, locale).join('') }}
+      {...getCursorActions(draft, onMoveCursor)}
+      draft={draft}
+      hasCaret={!isShowingResult}
+      onMoveCursor={onMoveCursor}
+      variant="expression"
+      fontSize={draft.atoms.length >= LONG_ATOM_COUNT ? SMALL_FONT_SIZE : undefined}
+      maxFontSizeMultiplier={1.4}
+      color="onFill"
+      align="right"
+    />
+  );
+}
 
+/** Only the text inside reads the input line, so a key press leaves this frame as it is. */
+export function ExpressionLine({ onMoveCursor, onPaste }: ExpressionLineProps): ReactNode {
+  const { inputLine } = useDatabase();
+  const scrollRef = useRef<ScrollView>(null);
+  const followCursor = (): void => {
+    const { atoms, cursor } = inputLine.getState().draft;
+    if (cursor === atoms.length) scrollRef.current?.scrollToEnd({ animated: false });
+  };
   return (
     <ScrollView ref={scrollRef} style={styles.scroll} onContentSizeChange={followCursor}>
       <Pressable
-        accessibilityRole="adjustable"
-        aria-label={t('calculator.expression')}
-        aria-valuetext={localizeAtoms(draft.atoms, locale).join('')}
-        {...getCursorActions(draft, onMoveCursor)}
+        accessible={false}
+        tabIndex={-1}
         onPress={() => onMoveCursor(0)}
         onLongPress={onPaste}
         style={styles.line}
       >
-        <ExpressionText
-          draft={draft}
-          hasCaret={!isShowingResult}
-          onMoveCursor={onMoveCursor}
-          variant="expression"
-          fontSize={draft.atoms.length >= LONG_ATOM_COUNT ? SMALL_FONT_SIZE : undefined}
-          maxFontSizeMultiplier={1.4}
-          color="onFill"
-          align="right"
-        />
+        <Expression onMoveCursor={onMoveCursor} />
       </Pressable>
     </ScrollView>
   );

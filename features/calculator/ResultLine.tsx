@@ -1,42 +1,71 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { FitText } from '@/components/FitText';
+import { fitFontSize } from '@/components/FitText';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useIsCompact } from '@/components/hooks/useIsCompact';
 import { Icon } from '@/components/Icon';
 import { Text, getTextStyle } from '@/components/Text';
 import { SPACING } from '@/constants/tokens';
-import { useRecord } from '@/context/app';
+import { useDatabase, useRecord } from '@/context/app';
 import { useLocalization } from '@/context/locale';
+import type { InputLine } from '@/context/records/calculator';
 import { getErrorMessage } from '@/lib/expression';
-import { formatAllDigits, formatResult, isRoundedForDisplay } from '@/lib/number-format';
-import { asLiteral } from '@/lib/quantity';
+import { formatAllDigits, formatResult } from '@/lib/number-format';
 import type { Calculator } from './calculator';
 import { getDisplayedValue } from './displayedValue';
 
 const MIN_FONT_SIZE = 17;
+
+interface ResultProps {
+  width: number;
+  maxFontSize: number;
+  /** The state of the input line in which the user asked for all digits. */
+  expandedLine: InputLine | undefined;
+}
+
+function Result({ width, maxFontSize, expandedLine }: ResultProps): ReactNode {
+  const { locale } = useLocalization();
+  const inputLine = useRecord('inputLine');
+  const lastEntry = useRecord('tape', (entries) => entries.at(-1));
+  const value = getDisplayedValue(inputLine, lastEntry);
+  const format = expandedLine === inputLine ? formatAllDigits : formatResult;
+  const text = value ? format(value, locale) : '';
+  useAnnouncement(inputLine.isShowingResult ? text : undefined);
+  const fontSize = fitFontSize(text, locale.language, {
+    width,
+    minFontSize: MIN_FONT_SIZE,
+    maxFontSize,
+  });
+  return (
+    <Text
+      variant="display"
+      color="onFill"
+      align="right"
+      fontSize={fontSize}
+      allowFontScaling={false}
+    >
+      {text}
+    </Text>
+  );
+}
 
 interface ResultLineProps {
   calculator: Calculator;
   onSendToTool: () => void;
 }
 
-/** The live result. A tap on a rounded one shows all its digits; a long press sends it to a tool. */
+/** The live result. A tap shows all its digits, and a long press sends it to a tool. */
 export function ResultLine({ calculator, onSendToTool }: ResultLineProps): ReactNode {
   const { t, locale } = useLocalization();
-  const inputLine = useRecord('inputLine');
-  const lastEntry = useRecord('tape', (entries) => entries.at(-1));
+  const { inputLine } = useDatabase();
   const errorCode = useStore(calculator.error);
-  const [expandedLine, setExpandedLine] = useState<typeof inputLine>();
+  const [expandedLine, setExpandedLine] = useState<InputLine>();
+  const [width, setWidth] = useState(Infinity);
   const maxFontSize = useIsCompact() ? 40 : 56;
   const minHeight = getTextStyle('display', locale.language, maxFontSize).lineHeight;
-
-  const value = getDisplayedValue(inputLine, lastEntry);
-  const isExpanded = expandedLine === inputLine;
-  const text = value ? (isExpanded ? formatAllDigits : formatResult)(value, locale) : '';
   const errorText = errorCode ? t(getErrorMessage(errorCode)) : undefined;
-  useAnnouncement(errorText ?? (inputLine.isShowingResult ? text : undefined));
+  useAnnouncement(errorText);
 
   if (errorText) {
     return (
@@ -54,27 +83,20 @@ export function ResultLine({ calculator, onSendToTool }: ResultLineProps): React
       </View>
     );
   }
+  // The button takes its name from the figure inside it.
   return (
     <Pressable
       role="button"
       testID="result"
-      aria-label={t('calculator.result', { value: asLiteral(text) })}
-      accessibilityHint={
-        value && isRoundedForDisplay(value) ? t('calculator.showAllDigits') : undefined
+      accessibilityHint={t('calculator.showAllDigits')}
+      onPress={() =>
+        setExpandedLine(expandedLine === inputLine.getState() ? undefined : inputLine.getState())
       }
-      onPress={() => setExpandedLine(isExpanded ? undefined : inputLine)}
       onLongPress={onSendToTool}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={[styles.result, { minHeight }]}
     >
-      <FitText
-        variant="display"
-        color="onFill"
-        align="right"
-        maxFontSize={maxFontSize}
-        minFontSize={MIN_FONT_SIZE}
-      >
-        {text}
-      </FitText>
+      <Result width={width} maxFontSize={maxFontSize} expandedLine={expandedLine} />
     </Pressable>
   );
 }
