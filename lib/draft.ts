@@ -122,12 +122,16 @@ export function previewDraft({ atoms }: Draft, answer?: Decimal): Decimal | unde
   return evaluateDraft({ atoms: atoms.slice(0, end), cursor: end }, answer).value;
 }
 
+/** The end of a whole price, as in ₹500/- and 500,- €. */
+const PRICE_DASH = /(\d)[/,.][-–][\s€]*$/;
+
 /** Text that holds anything but numbers, operators and known words is refused whole. */
 export function readPastedText(
-  text: string,
+  pastedText: string,
   locale: Locale,
 ): { atoms: string[]; error?: InputErrorCode } {
-  if (text.length > MAX_EXPRESSION_LENGTH) return { atoms: [], error: 'tooLong' };
+  if (pastedText.length > MAX_EXPRESSION_LENGTH) return { atoms: [], error: 'tooLong' };
+  const text = pastedText.replace(PRICE_DASH, '$1');
   const tokens = tokenize(text, locale);
   if (tokens.some(({ type }) => type === 'ambiguousNumber'))
     return { atoms: [], error: 'ambiguousNumber' };

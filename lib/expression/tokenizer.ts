@@ -21,6 +21,8 @@ const QUOTED_DIGITS = /"[^"]*"/y;
 /** ¢ is left out, since dropping it would turn cents into dollars. */
 const CURRENCY_SYMBOL = /(?:US|CA|AU|NZ|HK|MX|NT|[ACRS])\$|(?!¢)\p{Sc}/uy;
 const CLOSING_PUNCTUATION = /[=?\s]+$/y;
+/** Marks without a value: ¿, ≈ and the apostrophe in Italian l'8%. */
+const IGNORED_MARK = /[\s"¿≈]|(?<=\p{L})'(?=\d)/uy;
 const SUPERSCRIPT_DIGITS: Record<string, string> = { '²': '2', '³': '3' };
 const NO_VARIABLES: VariableNames = new Set();
 
@@ -153,7 +155,7 @@ function scanPunctuation(scanner: Scanner, index: number): number {
   if (exponent) {
     pushToken(scanner, '^', '^', index);
     pushToken(scanner, 'number', exponent, index);
-  } else if (!/[\s"]/.test(character)) {
+  } else if (!matchAt(IGNORED_MARK, text, index)) {
     // A stray separator is quoted, so that it cannot join a number in canonical text.
     const isSeparator = locale !== undefined && /[.,]/.test(character);
     pushToken(scanner, 'unknown', isSeparator ? `"${character}"` : character, index);
