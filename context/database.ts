@@ -55,12 +55,17 @@ export async function openDatabase({
         onProblem,
       });
       const store = createRecordStore((await file.read()) ?? defaultData);
-      store.subscribe((data) => {
-        if (!isClearing) file.write(data);
-      });
       return { name, file, store, defaultData };
     }),
   );
+  for (const { file, store } of records) {
+    store.subscribe((data) => {
+      if (isClearing) return;
+      // Storage may have room again, so every change also retries the writes that failed.
+      for (const record of records) record.file.retryWrite();
+      file.write(data);
+    });
+  }
 
   async function clearAll(): Promise<void> {
     isClearing = true;

@@ -1,8 +1,8 @@
-/** Drops case and Latin accents, and joins Turkish İ, I, ı and i. Indic marks are kept. */
+/** Drops case, width and Latin accents, and joins Turkish İ, I, ı and i. Indic marks are kept. */
 function foldText(text: string): string {
   return text
     .toLowerCase()
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f\u200c\u200d]/g, '')
     .replace(/ı/g, 'i')
     .replace(/ł/g, 'l')
@@ -10,6 +10,8 @@ function foldText(text: string): string {
 }
 
 const WORD_SEPARATORS = /[\s,.;:/()'’"，、（）-]+/g;
+/** Above the rank of any word start, whatever the number of texts. */
+const INNER_MATCH_RANK = 100;
 const NO_MATCH = Infinity;
 
 /** Folded, with a space before every word. */
@@ -23,7 +25,7 @@ function rankWord(word: string, texts: readonly string[]): number {
   const wordStartIndex = texts.findIndex((text) => text.includes(` ${word}`));
   if (wordStartIndex >= 0) return 1 + wordStartIndex;
   const innerIndex = texts.findIndex((text) => text.includes(word));
-  return innerIndex >= 0 ? 1 + texts.length + innerIndex : NO_MATCH;
+  return innerIndex >= 0 ? INNER_MATCH_RANK + innerIndex : NO_MATCH;
 }
 
 /**

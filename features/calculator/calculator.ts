@@ -42,18 +42,28 @@ export interface Calculator {
   receiveValue: (value: Decimal) => void;
 }
 
-export function createCalculator(
+const calculators = new WeakMap<Database, Calculator>();
+
+/** Every screen shares one calculator, so a value sent from a tool also clears its error. */
+export function getCalculator(database: Database, clock: Services['clock']): Calculator {
+  const calculator = calculators.get(database) ?? createCalculator(database, clock);
+  calculators.set(database, calculator);
+  return calculator;
+}
+
+function createCalculator(
   { inputLine, tape, memory }: Database,
   clock: Services['clock'],
 ): Calculator {
   const error = createRecordStore<InputErrorCode | null>(null);
+  inputLine.subscribe(() => error.setState(null));
   const getDraft = (): Draft => inputLine.getState().draft;
   const getAnswer = (): Decimal | undefined => getResult(tape.getState().at(-1));
 
   function setDraft(draft: Draft): boolean {
     const isAccepted = !exceedsLengthLimit(getDraft(), draft);
-    error.setState(isAccepted ? null : 'tooLong');
     if (isAccepted) inputLine.setState({ draft, isShowingResult: false });
+    else error.setState('tooLong');
     return isAccepted;
   }
 
@@ -92,7 +102,6 @@ export function createCalculator(
       note: '',
       error: null,
     };
-    error.setState(null);
     tape.setState(appendEntry(tape.getState(), entry));
     inputLine.setState({ draft: EMPTY_DRAFT, isShowingResult: true });
     return evaluation.value;
@@ -118,8 +127,9 @@ export function createCalculator(
   /** The value completes a calculation that awaits an operand. A finished one goes to the tape. */
   function receiveValue(value: Decimal): void {
     const draft = getDraft();
-    const awaitsOperand = !isOperandEnd(draft.atoms[draft.cursor - 1]);
-    if (!awaitsOperand && !draft.atoms.every(isNumeralAtom)) commit();
+    const { atoms, cursor } = draft;
+    const awaitsOperand = !isOperandEnd(atoms[cursor - 1]) && !isNumeralAtom(atoms[cursor]);
+    if (!awaitsOperand && !atoms.every(isNumeralAtom)) commit();
     setDraft(insertValue(awaitsOperand ? draft : EMPTY_DRAFT, value));
   }
 

@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { useDatabase, useServices } from '@/context/app';
 import type { Decimal } from '@/lib/decimal';
-import { createCalculator, type Calculator } from './calculator';
+import { getCalculator, type Calculator } from './calculator';
 
 export function useCalculator(): Calculator {
-  const database = useDatabase();
-  const { clock } = useServices();
-  return useMemo(() => createCalculator(database, clock), [database, clock]);
+  return getCalculator(useDatabase(), useServices().clock);
 }
 
 export function useSendToCalculator(): (value: Decimal) => void {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { Decimal } from '@/lib/decimal';
 import { EXPRESSION_ERROR_CODES } from '@/lib/expression/errors';
 import { decimalStringSchema, timestampSchema } from '@/lib/schemas';
 
@@ -9,7 +10,10 @@ export const tapeEntrySchema = v.object({
   id: v.string(),
   /** Canonical text, in which `ans` is the result of the entry above. */
   expression: v.string(),
-  result: decimalStringSchema,
+  result: v.pipe(
+    decimalStringSchema,
+    v.check((result) => new Decimal(result).isFinite()),
+  ),
   createdAt: timestampSchema,
   editedAt: v.nullable(timestampSchema),
   note: v.string(),

@@ -13,6 +13,8 @@ export interface RecordFile<T> {
   read: () => Promise<T | undefined>;
   /** Queues a write. Writes run one at a time, and only the latest queued value is written. */
   write: (data: T) => void;
+  /** Queues the value whose write failed, if there is one. */
+  retryWrite: () => void;
   waitForWrites: () => Promise<void>;
   /** Call after the key has been removed from storage. */
   reset: () => void;
@@ -29,7 +31,7 @@ interface RecordFileOptions<T> {
 const envelopeSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ version: v.number(), data: v.unknown() }),
+  v.object({ version: v.number(), data: v.optional(v.unknown()) }),
 );
 
 export function createRecordFile<T>(options: RecordFileOptions<T>): RecordFile<T> {
@@ -37,7 +39,8 @@ export function createRecordFile<T>(options: RecordFileOptions<T>): RecordFile<T
   let isReadOnly = false;
   /** Stored text that was read only in part, or not at all. It is copied before it is replaced. */
   let damagedText: string | undefined;
-  let queuedWrite: { data: T } | undefined;
+  /** The latest value, until it is in storage. */
+  let unsavedWrite: { data: T } | undefined;
   let writeChain = Promise.resolve();
 
   function refuseWrites(): undefined {
@@ -57,27 +60,37 @@ export function createRecordFile<T>(options: RecordFileOptions<T>): RecordFile<T
   }
 
   async function writeQueued(): Promise<void> {
-    if (!queuedWrite) return;
-    const { data } = queuedWrite;
-    queuedWrite = undefined;
+    const pendingWrite = unsavedWrite;
+    if (!pendingWrite) return;
     if (damagedText !== undefined) {
       await storage.setItem(`${key}.damaged.${getNow().getTime()}`, damagedText);
       damagedText = undefined;
     }
-    await storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+    await storage.setItem(
+      key,
+      JSON.stringify({ version: FORMAT_VERSION, data: pendingWrite.data }),
+    );
+    if (unsavedWrite === pendingWrite) unsavedWrite = undefined;
+  }
+
+  function queueWrite(): void {
+    if (!unsavedWrite) return;
+    writeChain = writeChain.then(writeQueued).catch(() => onProblem('writeFailed'));
   }
 
   return {
     read: () => storage.getItem(key).then(decode, refuseWrites),
     write(data) {
       if (isReadOnly) return onProblem('unreadable');
-      queuedWrite = { data };
-      writeChain = writeChain.then(writeQueued).catch(() => onProblem('writeFailed'));
+      unsavedWrite = { data };
+      queueWrite();
     },
+    retryWrite: queueWrite,
     waitForWrites: () => writeChain,
     reset() {
       isReadOnly = false;
       damagedText = undefined;
+      unsavedWrite = undefined;
     },
   };
 }
