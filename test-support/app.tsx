@@ -41,7 +41,7 @@ export async function press(label) {
 /** Presses keypad keys: `25% of 1200 =`, `AC`, `⌫`, `M+`. */
 export async function pressKeys(sequence, settings) {
   for (const label of listKeyLabels(sequence, createTestTranslator(settings))) {
-    fireEvent.press(screen.getAllByRole('button', { name: new RegExp(`^${label}$`) }).at(-1));
+    fireEvent.press(screen.getAllByRole('button', { name: label }).at(-1));
   }
   await settleApp();
 }
@@ -57,5 +57,11 @@ export async function selectOption(label, optionId) {
   if (Platform.OS === 'ios') await press(label);
   fireEvent(screen.getAllByLabelText(label).at(-1), 'valueChange', optionId);
   if (Platform.OS === 'ios') await press('Done');
+  await settleApp();
+}
+
+/** Fires another event than a press, such as `longPress` or `changeText`, on a labelled control. */
+export async function fireOnControl(label, eventName, ...eventData) {
+  fireEvent(screen.getAllByLabelText(label).at(-1), eventName, ...eventData);
   await settleApp();
 }

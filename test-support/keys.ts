@@ -1,3 +1,5 @@
+import { asNumber } from '@/lib/quantity';
+
 const KEY_LABELS = {
   '+': 'keypad.plus',
   '-': 'keypad.minus',
@@ -19,9 +21,12 @@ const KEY_LABELS = {
   MC: 'keypad.memoryClear',
 };
 
+function getKeyLabel(key, t) {
+  if (/^\d$/.test(key)) return t(asNumber(key));
+  return KEY_LABELS[key] ? t(KEY_LABELS[key]) : key;
+}
+
 /** The accessible name of each key in a sequence such as `25% of 1200 =`. */
 export function listKeyLabels(sequence, t) {
-  return sequence
-    .match(/AC|ans|of|M[-+RC]|\S/g)
-    .map((key) => (KEY_LABELS[key] ? t(KEY_LABELS[key]) : key));
+  return sequence.match(/AC|ans|of|M[-+RC]|\S/g).map((key) => getKeyLabel(key, t));
 }

@@ -36,7 +36,7 @@ export function SentValueBar({ value, form }: { value: Decimal; form: FormContro
   const moveValue = (path: string): void => {
     const nextTarget = numberFields.find((formField) => formField.path === path);
     if (!nextTarget || path === target.path) return;
-    form.setEntered({ ...form.entered, [target.path]: target.text, [path]: toText(nextTarget) });
+    form.setTexts({ [target.path]: target.text, [path]: toText(nextTarget) });
     setTarget(nextTarget);
   };
   // Fields inside a list share their labels, so each is followed by its item's number.

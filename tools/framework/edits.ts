@@ -3,7 +3,7 @@ import { round, type Decimal } from '@/lib/decimal';
 import { joinAtoms, splitAtoms } from '@/lib/expression/atoms';
 import { toNumeral } from '@/lib/number-format/format';
 import type { ChoiceField, EnteredValues, NumberField } from './fields';
-import { listNumberFields, type FormField } from './form';
+import { flattenFields, listNumberFields, type FormField } from './form';
 
 /** A converted value keeps the digits that the display shows, so converting back restores it. */
 const CONVERSION_PRECISION = 10;
@@ -18,13 +18,39 @@ export function getSiblingPath(path: string, id: string): string {
   return path.slice(0, path.lastIndexOf('.') + 1) + id;
 }
 
+/** The visible choices that give the numbers their meaning: units, swappable pairs and the like. */
+function listPinnableChoices(fields: readonly FormField[]): FormField[] {
+  const allFields = flattenFields(fields);
+  const swapPaths = allFields.flatMap(({ path, field }) =>
+    field.type === 'choice' && field.swapsWith ? [path, getSiblingPath(path, field.swapsWith)] : [],
+  );
+  return allFields.filter(
+    ({ path, field }) =>
+      field.type === 'choice' &&
+      (field.unitOf || field.conversions || field.hasRegionalDefault || swapPaths.includes(path)),
+  );
+}
+
+/**
+ * `entered` with the units on screen stored, so that a change of region cannot turn 70 kg into
+ * 70 lb. Other choices, such as a pay tool's country, keep following their defaults.
+ */
+export function pinChoices(entered: EnteredValues, fields: readonly FormField[]): EnteredValues {
+  const shownEntries = listPinnableChoices(fields).map(({ path, text }) => [path, text]);
+  return { ...entered, ...Object.fromEntries(shownEntries) };
+}
+
 export function selectChoice(
   entered: EnteredValues,
   fields: readonly FormField[],
   choice: FormField<ChoiceField>,
   optionId: string,
 ): EnteredValues {
-  const updated = { ...entered, [choice.path]: optionId };
+  const isPinnable = listPinnableChoices(fields).some(({ path }) => path === choice.path);
+  const updated = {
+    ...(isPinnable ? pinChoices(entered, fields) : entered),
+    [choice.path]: optionId,
+  };
   if (optionId === choice.text) return updated;
   for (const id of choice.field.resets ?? []) delete updated[getSiblingPath(choice.path, id)];
   for (const [id, convert] of Object.entries(choice.field.conversions ?? {})) {

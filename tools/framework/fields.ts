@@ -56,6 +56,8 @@ export interface ChoiceField<Id extends string = string> extends BaseField {
   conversions?: Record<string, (value: Decimal, fromId: string, toId: string) => Decimal>;
   /** Ids of fields that return to their defaults when this choice changes. */
   resets?: readonly string[];
+  /** The default depends on the region, so the first edit stores it. Implied for a unit. */
+  hasRegionalDefault?: boolean;
 }
 
 export interface ToggleField extends BaseField {

@@ -30,6 +30,8 @@ export interface Form {
 
 type Reading = Pick<FormField, 'text' | 'value' | 'error' | 'items'> & { isMissing?: boolean };
 
+const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
+
 function isVisible({ when = {} }: Field, inputs: Form['inputs']): boolean {
   return Object.entries(when).every(([id, expected]) =>
     Array.isArray(expected) ? expected.includes(inputs[id]) : inputs[id] === expected,
@@ -56,7 +58,8 @@ function readNumber(field: NumberField, text: string): Reading {
 
 function readDate(field: DateField, text: string): Reading {
   if (text === '') return { text, value: text, isMissing: true };
-  const isInRange = isValid(parseISO(text)) && text >= field.min && text <= field.max;
+  const isDate = DATE_PATTERN.test(text) && isValid(parseISO(text));
+  const isInRange = isDate && text >= field.min && text <= field.max;
   const error = asMessage('form.error.dateRange', {
     min: asDate(field.min),
     max: asDate(field.max),

@@ -1,4 +1,5 @@
 import type { ToolContext, ToolDefinition } from './definition';
+import { pinChoices } from './edits';
 import type { Fields, Inputs } from './fields';
 import { flattenFields, readForm, type FormField } from './form';
 import type { ToolResult } from './results';
@@ -36,7 +37,7 @@ export function fillExample(
     const next = flattenFields(fields).find(
       ({ path, field }) => field.example !== undefined && !filledPaths.has(path),
     );
-    if (next?.field.example === undefined) return entered;
+    if (next?.field.example === undefined) return pinChoices(entered, fields);
     filledPaths.add(next.path);
     entered[next.path] = next.field.example;
   }

@@ -50,8 +50,7 @@ function SwapButton({ formField, fields, form }: ControlProps): ReactNode {
     otherId && fields.find(({ path }) => path === getSiblingPath(formField.path, otherId));
   if (!other) return null;
   const swap = (): void =>
-    form.setEntered({
-      ...form.entered,
+    form.setTexts({
       [formField.path]: other.text,
       [other.path]: formField.text,
     });

@@ -4,6 +4,7 @@ import { Card, Divider } from '@/components/Card';
 import { Disclosure } from '@/components/Disclosure';
 import { SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
+import type { EnteredValues } from '@/tools/framework';
 import { getSiblingPath } from '@/tools/framework/edits';
 import { flattenFields, type FormField } from '@/tools/framework/form';
 import { FieldGroup } from './FieldGroup';
@@ -14,6 +15,11 @@ function isAdvanced({ field, path }: FormField, fields: readonly FormField[]): b
   const ownerPath =
     field.type === 'choice' && field.unitOf ? getSiblingPath(path, field.unitOf) : path;
   return fields.find((candidate) => candidate.path === ownerPath)?.field.isAdvanced ?? false;
+}
+
+/** A unit is stored with the first number, so a choice counts only when it is not the default. */
+function isChanged({ field, path, text }: FormField, entered: EnteredValues): boolean {
+  return field.type === 'choice' ? text !== field.default : Boolean(entered[path]);
 }
 
 export function FormCard({ form }: { form: FormController }): ReactNode {
@@ -33,7 +39,7 @@ export function FormCard({ form }: { form: FormController }): ReactNode {
           {/* Values from an earlier visit affect the result, so they are never hidden on opening. */}
           <Disclosure
             title={t('form.moreOptions')}
-            isInitiallyOpen={allAdvancedFields.some(({ path }) => entered[path])}
+            isInitiallyOpen={allAdvancedFields.some((formField) => isChanged(formField, entered))}
             isForcedOpen={allAdvancedFields.some(
               ({ path, error, isMissing }) => error ?? (isMissing || path === form.focus?.path),
             )}

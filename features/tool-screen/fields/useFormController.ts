@@ -15,6 +15,7 @@ import {
 import { getErrorMessage } from '@/lib/expression';
 import { isNumeralAtom, isOperandEnd, joinAtoms } from '@/lib/expression/atoms';
 import type { EnteredValues } from '@/tools/framework';
+import { pinChoices } from '@/tools/framework/edits';
 import { listNumberFields, type FormField } from '@/tools/framework/form';
 
 interface Focus {
@@ -28,7 +29,9 @@ export interface FormController {
   fields: readonly FormField[];
   entered: EnteredValues;
   setEntered: (entered: EnteredValues) => void;
+  /** These two also store the units on screen. */
   setText: (path: string, text: string) => void;
+  setTexts: (textsByPath: EnteredValues) => void;
   focus: Focus | undefined;
   focusField: (path: string, cursor?: number) => void;
   hasNextField: boolean;
@@ -66,7 +69,9 @@ export function useFormController(
   const focusedField = listNumberFields(fields).find(({ path }) => path === requestedFocus?.path);
   const focus = focusedField && requestedFocus;
   const nextField = findNextField(fields, focus?.path);
-  const setText = (path: string, text: string): void => setEntered({ ...entered, [path]: text });
+  const setTexts = (textsByPath: EnteredValues): void =>
+    setEntered({ ...pinChoices(entered, fields), ...textsByPath });
+  const setText = (path: string, text: string): void => setTexts({ [path]: text });
 
   /** A field left with a trailing operator drops it, so it shows the value that is used. */
   function moveFocus(nextFocus: Focus | undefined): void {
@@ -95,6 +100,7 @@ export function useFormController(
     entered,
     setEntered,
     setText,
+    setTexts,
     focus,
     focusField: (path, cursor) => moveFocus({ path, cursor }),
     hasNextField: nextField !== undefined,
