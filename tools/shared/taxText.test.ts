@@ -13,6 +13,12 @@ test.each([
 
 test('shows an option name that is an ISO date as a date', () => {
   expect(describeOption({ id: 'newEntrant', label: 'a.b', name: '2023-10-31' })).toEqual(
-    asMessage('pay.labelWithDate', { label: 'a.b', date: asDate('2023-10-31') }),
+    asMessage('a.b', { value: asDate('2023-10-31') }),
+  );
+});
+
+test('passes an option name that is a whole number to the label as a number', () => {
+  expect(describeOption({ id: 'children', label: 'a.b', name: '17' })).toEqual(
+    asMessage('a.b', { value: asNumber(17) }),
   );
 });

@@ -9,9 +9,12 @@ interface Caption {
 }
 
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+/** A whole number, a year or a date. */
+const VALUE_PATTERN = /^\d+(-\d{2}-\d{2})?$/;
 
 function describeParam(value: number | string): Displayable {
   if (typeof value === 'number') return asNumber(value);
+  if (/^\d{1,3}$/.test(value)) return asNumber(value);
   if (/^\d{4}$/.test(value)) return asYear(Number(value));
   if (/^\d{4}-\d{2}$/.test(value)) return asDate(`${value}-01`, 'month');
   return DATE_PATTERN.test(value) ? asDate(value) : asLiteral(value);
@@ -35,12 +38,12 @@ export function describeLine({ id, label, name }: Caption): {
   return { label, detail: name === undefined ? undefined : asLiteral(name) };
 }
 
-/** For a field or a choice, which shows the official name beside the label. */
+/** For a field or a choice. An official name follows the label; a number or date fills its `value`. */
 export function describeOption({ id, label, name }: Caption): Displayable {
   if (!label) return asLiteral(name ?? id);
   if (!name) return label;
-  return DATE_PATTERN.test(name)
-    ? asMessage('pay.labelWithDate', { label, date: asDate(name) })
+  return VALUE_PATTERN.test(name)
+    ? asMessage(label, { value: describeParam(name) })
     : asMessage('pay.labelWithName', { label, name: asLiteral(name) });
 }
 

@@ -37,7 +37,7 @@ export default defineTool({
       hint: 'asia.investmentRebate.otherHint',
       isOptional: true,
     }),
-    woman: toggleField({ label: 'taxAsia.option.woman', default: false }),
+    woman: toggleField({ label: 'tax.option.woman', default: false }),
     age: integerField({
       label: 'field.age',
       min: '16',

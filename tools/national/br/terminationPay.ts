@@ -3,7 +3,7 @@ import holidayRules from '@/data/national/br/holidayPay.json';
 import data from '@/data/national/br/terminationPay.json';
 import { getCalendarSpan } from '@/lib/dates/calendar';
 import { add, min, multiply, subtract, sum, type Decimal } from '@/lib/decimal';
-import { asCount, asMoney } from '@/lib/quantity';
+import { asCount, asMessage, asMoney } from '@/lib/quantity';
 import {
   choiceField,
   defineTool,
@@ -179,6 +179,9 @@ export default defineTool({
 
   assumptions: [
     'latinAmerica.brTermination.assumption',
+    asMessage('latinAmerica.brTermination.noticeAssumption', {
+      duration: asCount('common.days', data.notice.baseDays),
+    }),
     'latinAmerica.brTermination.fgtsAssumption',
     'assumption.statutoryMinimum',
   ],

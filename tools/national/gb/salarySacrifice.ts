@@ -26,7 +26,7 @@ export default defineTool({
     }),
     region: createTaxRegionField(requireRateTable('GB', today)),
     plan: choiceField({
-      label: 'tax.option.studentLoan',
+      label: 'tax.line.studentLoan',
       options: [{ id: 'none', label: 'tax.choice.none' }, ...listPlanOptions()],
       default: 'none',
     }),

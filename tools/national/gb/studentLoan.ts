@@ -18,7 +18,15 @@ import {
   type Decimal,
 } from '@/lib/decimal';
 import { projectIncomeContingentLoan, type PeriodTerms } from '@/lib/finance/incomeContingentLoan';
-import { asDate, asDuration, asMessage, asMoney, asPercent, asYear } from '@/lib/quantity';
+import {
+  asDate,
+  asDuration,
+  asLiteral,
+  asMessage,
+  asMoney,
+  asPercent,
+  asYear,
+} from '@/lib/quantity';
 import { calculateTakeHomePay } from '@/lib/tax';
 import {
   choiceField,
@@ -199,6 +207,7 @@ export default defineTool({
       date: asDate(data.currentInterest.validTo, 'month'),
     }),
     asMessage('anglosphere.studentLoan.thresholdAssumption', {
+      plan: asLiteral(data.plans.plan2.name),
       year: asYear(data.plans.plan2.thresholdIndexedFrom),
     }),
     'anglosphere.studentLoan.writeOffAssumption',

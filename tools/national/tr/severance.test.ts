@@ -22,9 +22,9 @@ test.each([
 });
 
 test('warns when a lapsed ceiling limits the pay', () => {
-  expect(
-    findBlock(calculate(tool, { ...HIGH_PAY, endDate: '2027-01-01' }), 'notice').text.key,
-  ).toBe('europe.trSeverance.outdatedCeiling');
+  expect(findBlock(calculate(tool, { ...HIGH_PAY, endDate: '2027-01-01' }), 'notice').text).toBe(
+    'europe.trSeverance.outdatedCeiling',
+  );
 });
 
 test('uses an entered ceiling', () => {

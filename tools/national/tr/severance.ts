@@ -1,6 +1,6 @@
 import data from '@/data/national/tr/severance.json';
 import { add, divide, min, multiply, roundMoney, toDecimal, type Decimal } from '@/lib/decimal';
-import { asDate, asDuration, asMessage, asMoney } from '@/lib/quantity';
+import { asDuration, asMoney } from '@/lib/quantity';
 import { defineTool, moneyField } from '@/tools/framework';
 import {
   END_BEFORE_START,
@@ -72,9 +72,7 @@ export default defineTool({
           isCeilingOutdated && {
             type: 'notice',
             tone: 'warning',
-            text: asMessage('europe.trSeverance.outdatedCeiling', {
-              date: asDate(data.validTo),
-            }),
+            text: 'europe.trSeverance.outdatedCeiling',
           },
         breakdown,
       ],
