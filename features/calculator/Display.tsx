@@ -10,9 +10,11 @@ import { useDatabase } from '@/context/app';
 import { useLocalization } from '@/context/locale';
 import type { Decimal } from '@/lib/decimal';
 import { formatAllDigits } from '@/lib/number-format';
+import { hasMagnitudeWords } from '@/lib/number-format/magnitude';
 import type { Calculator } from './calculator';
 import { getDisplayedValue } from './displayedValue';
 import { ExpressionLine } from './ExpressionLine';
+import { MagnitudeHint } from './MagnitudeHint';
 import { MemoryBadge } from './MemoryBadge';
 import { PhraseInput } from './PhraseInput';
 import { ResultLine } from './ResultLine';
@@ -70,7 +72,7 @@ export function Display({
           label={t('tool.copyResult')}
           onPress={copyResult}
         />
-        <View style={styles.spacer} />
+        <View style={styles.hint}>{hasMagnitudeWords(locale) && <MagnitudeHint />}</View>
         <Button
           variant="onFill"
           icon="arrow-redo-outline"
@@ -88,6 +90,6 @@ const styles = StyleSheet.create({
   tallCard: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   inputRow: { flexShrink: 1, flexDirection: 'row', gap: SPACING.sm },
   actions: { flexDirection: 'row', marginLeft: -SPACING.md, marginRight: -SPACING.sm },
-  spacer: { flexGrow: 1 },
+  hint: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
   sendButton: { flexShrink: 1 },
 });

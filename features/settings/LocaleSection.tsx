@@ -31,7 +31,7 @@ export function LocaleSection(): ReactNode {
   const closeSheet = (): void => setSheet(undefined);
   const hasNativeDigits = getDefaultDigitStyle(locale.language) === 'native';
 
-  // Each language is listed in its own script, so the list needs every font.
+  // Each language is listed in its own script, so the list waits for every font.
   const openLanguages = async (): Promise<void> => {
     await loadFonts(LANGUAGE_CODES.map((id) => LANGUAGES[id].script));
     setSheet('language');
