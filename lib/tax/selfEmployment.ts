@@ -11,7 +11,7 @@ import {
   type TakeHomePay,
 } from './takeHomePay';
 
-export interface BusinessTerms {
+interface BusinessTerms {
   instalmentCount: number;
   /** Set when revenue is above the regime's ceiling. The table's figures are then not valid. */
   exceededLimit?: { regimeName: string; maxRevenue: Decimal };

@@ -106,7 +106,7 @@ export default definePayTool({
     expenses: createOptionalField(table, 'proTools.freelanceTax.expenses', '0.08'),
     invoice: createOptionalField(table, 'proTools.freelanceTax.invoice', '0.04'),
     salary: {
-      ...createOptionalField(table, 'proTools.freelanceTax.salary', '0.8'),
+      ...createOptionalField(table, 'proTools.freelanceTax.salary', '1'),
       hint: getGrossHint(table),
       unit: 'period.perYear',
       isHalfWidth: false,

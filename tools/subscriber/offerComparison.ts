@@ -123,7 +123,7 @@ function describeBest(candidates: Candidate[]): Headline {
     caption: asMessage('proTools.offerComparison.caption', names),
     figures: [
       { label: 'proTools.offerComparison.netValue', value: asWholeMoney(best.amount) },
-      { label: 'proTools.offerComparison.aheadMonthly', value: asMoney(divide(lead, 12)) },
+      { label: 'proTools.offerComparison.aheadMonthly', value: asWholeMoney(divide(lead, 12)) },
     ],
   };
 }

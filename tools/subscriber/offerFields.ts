@@ -23,7 +23,7 @@ const EXAMPLE_SHARES = [
   { salary: '1.3', bonus: '0.1', benefits: '0.02' },
 ] as const;
 
-export interface CountryOffers {
+interface CountryOffers {
   table: RateTable;
   /** The entered values of each offer in the country. */
   places: EnteredValues[];

@@ -49,12 +49,12 @@ function createRow(line: CheckedLine): ComparisonRow {
   };
 }
 
-function createHeadline(lines: CheckedLine[], net: CheckedLine, isBalanced: boolean): Headline {
+function createHeadline(lines: CheckedLine[], net: CheckedLine, hasSumError: boolean): Headline {
   const verdicts = [...lines, net].map(({ verdict }) => verdict);
   const flaggedCount = verdicts.filter((verdict) => verdict && verdict !== 'matches').length;
-  const valueWithoutFlags = isBalanced
-    ? 'proTools.payslipCheck.noDifference'
-    : 'proTools.payslipCheck.checkTheSum';
+  const valueWithoutFlags = hasSumError
+    ? 'proTools.payslipCheck.checkTheSum'
+    : 'proTools.payslipCheck.noDifference';
   const captionWithFlags = verdicts.includes('differs')
     ? 'proTools.payslipCheck.caption.differs'
     : 'proTools.payslipCheck.caption.smallDifference';
@@ -126,11 +126,16 @@ export default defineRateTableTool({
     ]
       .filter(({ amount }) => amount.gt(0))
       .map(({ label, amount }) => ({ label, values: [asMoney(amount), asMoney(amount)] }));
+    const isBalanced = inputs.net.eq(getNet('actual'));
+    const isAwaitingLines =
+      !isBalanced && lines.length > 0 && lines.every(({ verdict }) => !verdict);
 
     return {
-      headline: createHeadline(lines, net, inputs.net.eq(getNet('actual'))),
+      headline: createHeadline(lines, net, !isBalanced && !isAwaitingLines),
       blocks: [
-        createSumNotice(inputs.net, getNet('actual')),
+        isAwaitingLines
+          ? { type: 'notice', tone: 'info', text: 'proTools.payslipCheck.enterLines' }
+          : createSumNotice(inputs.net, getNet('actual')),
         {
           type: 'comparison',
           title: 'proTools.payslipCheck.lineByLine',

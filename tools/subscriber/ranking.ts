@@ -9,7 +9,7 @@ export interface Candidate {
   amount: Decimal;
 }
 
-export interface Ranking<C extends Candidate> {
+interface Ranking<C extends Candidate> {
   best: C;
   runnerUp: C;
   lead: Decimal;
