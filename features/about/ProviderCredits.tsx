@@ -5,29 +5,38 @@ import { SourceLink } from '@/components/SourceLink';
 import { Text } from '@/components/Text';
 import { PROVIDERS } from '@/constants/providers';
 import { SPACING } from '@/constants/tokens';
+import { useRecord } from '@/context/app';
 import { useLocalization } from '@/context/locale';
+import { IndexCredit, WeatherCredit } from '@/features/markets/Credits';
 
-const CREDITS = [
-  { id: 'rates', sources: [PROVIDERS.frankfurter] },
-  { id: 'markets', sources: [PROVIDERS.oecd] },
-  { id: 'weather', sources: [PROVIDERS.metNorway, PROVIDERS.metNorwayLicence] },
-];
+function Credit({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.credit}>
+      <Text role="heading" variant="strong">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
 
 export function ProviderCredits(): ReactNode {
   const { t } = useLocalization();
+  const quotes = useRecord('indexQuotes');
   return (
     <ListCard>
-      {CREDITS.map(({ id, sources }) => (
-        <View key={id} style={styles.credit}>
-          <Text variant="strong">{t(`about.privacy.${id}.title`)}</Text>
-          <Text variant="caption" color="muted">
-            {t(`about.credits.${id}`)}
-          </Text>
-          {sources.map((source) => (
-            <SourceLink key={source.url} source={source} />
-          ))}
-        </View>
-      ))}
+      <Credit title={t('about.privacy.rates.title')}>
+        <Text variant="caption" color="muted" style={styles.credit}>
+          {t('currency.assumption.referenceRate')}
+        </Text>
+        <SourceLink source={PROVIDERS.frankfurter} />
+      </Credit>
+      <Credit title={t('markets.title')}>
+        <IndexCredit quotes={quotes} />
+      </Credit>
+      <Credit title={t('markets.weather.title')}>
+        <WeatherCredit />
+      </Credit>
     </ListCard>
   );
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 import appConfig from '@/app.json';
-import { launchApp, press, settleApp } from '@/test-support/app';
+import { fireOnControl, launchApp, press, settleApp } from '@/test-support/app';
 
 const listLinks = () => screen.queryAllByRole('link');
 
@@ -9,9 +9,8 @@ function launchSources(region = 'US') {
   return launchApp({ url: '/sources', records: { settings: { region } } });
 }
 
-async function searchSources(query) {
-  fireEvent.changeText(screen.getByLabelText('Search by country, tool or source'), query);
-  await settleApp();
+function searchSources(query) {
+  return fireOnControl('Search by country, tool or source', 'changeText', query);
 }
 
 describe('Settings', () => {

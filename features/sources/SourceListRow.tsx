@@ -3,23 +3,26 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Divider, SectionLabel } from '@/components/Card';
 import { Icon, IconTile } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
 import { useOpenLink } from '@/components/SourceLink';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { RADII, SPACING } from '@/constants/tokens';
+import { RADII, SPACING, TOUCH_TARGET } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
 import { createStyles } from '@/context/theme';
 import { asNumber } from '@/lib/quantity';
 import type { SourceEntry, SourceGroup } from './sourceGroups';
 import { getHostName, type SourceRow } from './sourceRows';
 
+const MAX_USAGE_COUNT = 3;
+
 function EntryLink({ entry }: { entry: SourceEntry }): ReactNode {
   const styles = useStyles();
   const { t } = useLocalization();
   const openLink = useOpenLink();
-  const usages = new Set(entry.usages.map((usage) => t(usage)));
-  const detail = [getHostName(entry.url), ...usages].join(' · ');
+  const usages = [...new Set(entry.usages.map((usage) => t(usage)))];
+  const shownUsages =
+    usages.length > MAX_USAGE_COUNT ? [...usages.slice(0, MAX_USAGE_COUNT), '…'] : usages;
+  const detail = [getHostName(entry.url), ...shownUsages].join(' · ');
   return (
     <Touchable
       role="link"
@@ -40,16 +43,24 @@ function EntryLink({ entry }: { entry: SourceEntry }): ReactNode {
   );
 }
 
-function GroupHeading({ group }: { group: SourceGroup }): ReactNode {
+function GroupTitle({ group }: { group: SourceGroup }): ReactNode {
   const styles = useStyles();
   const { t } = useLocalization();
   return (
-    <View style={styles.line}>
-      <IconTile name={group.icon} />
-      <Text role="heading" variant="strong" style={styles.texts}>
+    <>
+      {group.icon ? (
+        <IconTile name={group.icon} />
+      ) : (
+        <View aria-hidden style={styles.countryTile}>
+          <Text variant="heading" color="accent" language="en" allowFontScaling={false}>
+            {group.country}
+          </Text>
+        </View>
+      )}
+      <Text variant="strong" style={styles.texts}>
         {t(group.title)}
       </Text>
-    </View>
+    </>
   );
 }
 
@@ -79,15 +90,19 @@ export function SourceListRow({
       return (
         <View style={[styles.card, styles.cardTop, !row.isOpen && styles.cardBottom]}>
           {isCollapsible ? (
-            <ListRow
-              icon={row.group.icon}
-              title={t(row.group.title)}
+            <Touchable
+              label={t(row.group.title)}
               aria-expanded={row.isOpen}
-              trailingIcon={row.isOpen ? 'chevron-up' : 'chevron-down'}
               onPress={() => onChangeVisibleCount(row.group.id, row.isOpen ? 0 : Infinity)}
-            />
+              style={styles.line}
+            >
+              <GroupTitle group={row.group} />
+              <Icon name={row.isOpen ? 'chevron-up' : 'chevron-down'} size="sm" color="muted" />
+            </Touchable>
           ) : (
-            <GroupHeading group={row.group} />
+            <View accessible role="heading" style={styles.line}>
+              <GroupTitle group={row.group} />
+            </View>
           )}
         </View>
       );
@@ -136,4 +151,12 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACING.sm + 2,
   },
   texts: { flex: 1 },
+  countryTile: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentTint,
+  },
 }));

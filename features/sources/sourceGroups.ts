@@ -17,7 +17,8 @@ export interface SourceGroup {
   id: string;
   /** A translation key. */
   title: string;
-  icon: IconName;
+  /** Omitted for a country's own group, which shows the country code. */
+  icon?: IconName;
   /** Omitted for sources that apply in every country. */
   country?: string;
   /** `today` (YYYY-MM-DD) selects the edition of each tool's data set. */
@@ -85,7 +86,6 @@ export function listSourceGroups(): SourceGroup[] {
     (country): SourceGroup => ({
       id: country,
       title: `cldr.region.${country}`,
-      icon: 'flag-outline',
       country,
       loadEntries: (today) => listCountryEntries(country, today),
     }),
