@@ -8,8 +8,7 @@ import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
 import type { BenefitResult } from '@/lib/benefits';
-import { asDate } from '@/lib/quantity';
-import { asDollars } from './summary';
+import { asDollars, describePeriod } from './summary';
 
 const PROGRAM_ICONS: Record<string, IconName> = {
   snap: 'basket-outline',
@@ -67,10 +66,7 @@ export function ProgramSummary({ result }: { result: BenefitResult }): ReactNode
       <Text color="muted">{t(result.reason)}</Text>
       <View style={styles.footer}>
         <Text variant="small" color="muted" style={styles.period}>
-          {t('benefits.period', {
-            from: asDate(result.validFrom, 'month'),
-            to: asDate(result.validTo, 'month'),
-          })}
+          {t(describePeriod(result))}
         </Text>
         <Touchable
           role="link"

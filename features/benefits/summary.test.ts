@@ -1,6 +1,6 @@
 import { toDecimal } from '@/lib/decimal';
 import { createTestTranslator } from '@/test-support/translator';
-import { getHeadline, listByStatus } from './summary';
+import { describePeriod, getHeadline, listByStatus } from './summary';
 
 const t = createTestTranslator();
 
@@ -64,4 +64,10 @@ test('a group lists the largest estimate first and programs without one last', (
   const programIds = listByStatus(results, 'likely').map(({ programId }) => programId);
 
   expect(programIds).toEqual(['snap', 'lifeline', 'wic']);
+});
+
+test('a period of one calendar year is named by that year', () => {
+  const period = describePeriod({ validFrom: '2026-01-01', validTo: '2026-12-31' });
+
+  expect(t(period)).toBe('Figures for 2026');
 });

@@ -1,7 +1,14 @@
-/** Groups the results and words their headline. */
+/** Groups the results, and builds the messages that describe them. */
 import { sumLikelyAnnualValue, type BenefitResult, type BenefitStatus } from '@/lib/benefits';
 import { ZERO, subtract, type Decimal } from '@/lib/decimal';
-import { asCount, asMessage, asMoney, type Displayable, type Quantity } from '@/lib/quantity';
+import {
+  asCount,
+  asDate,
+  asMessage,
+  asMoney,
+  type Displayable,
+  type Quantity,
+} from '@/lib/quantity';
 
 interface BenefitsHeadline {
   label: Displayable;
@@ -11,6 +18,18 @@ interface BenefitsHeadline {
 
 export function asDollars(amount: Decimal): Quantity {
   return asMoney(amount, { currency: 'USD', decimals: 0 });
+}
+
+/** The period that a program's figures cover: a calendar year, or a range of months. */
+export function describePeriod({ validFrom, validTo }: BenefitResult): Displayable {
+  const year = validFrom.slice(0, 4);
+  if (validFrom === `${year}-01-01` && validTo === `${year}-12-31`) {
+    return asMessage('benefits.periodOfYear', { year: asDate(validFrom, 'year') });
+  }
+  return asMessage('benefits.period', {
+    from: asDate(validFrom, 'month'),
+    to: asDate(validTo, 'month'),
+  });
 }
 
 /** The results with `status`, the largest estimate first and those without one last. */
