@@ -7,6 +7,7 @@ import { asDuration, asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { sliceByBrackets, sumSlices } from '@/lib/rules/brackets';
 import { defineTool, moneyField, percentField } from '@/tools/framework';
 import { createMonthlySalaryField, prorate } from '@/tools/national/shared/payslip';
+import { createSumBreakdown } from '@/tools/shared/breakdowns';
 import { formatElapsedMonths, toMonthlySeries } from '@/tools/shared/charts';
 import { createTermFields, toMonthCount } from '@/tools/shared/loanFields';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
@@ -81,16 +82,11 @@ export default defineTool({
             },
           ],
         },
-        {
-          type: 'breakdown',
-          title: 'result.details',
-          rows: [
-            { label: 'field.currentBalance', amount: openingBalance },
-            { label: 'result.paidIn', amount: paidIn },
-            { label: 'result.interest', amount: interest },
-          ],
-          total: { label: 'result.finalBalance', amount: finalBalance },
-        },
+        createSumBreakdown('result.finalBalance', [
+          { label: 'field.currentBalance', amount: openingBalance },
+          { label: 'result.paidIn', amount: paidIn },
+          { label: 'result.interest', amount: interest },
+        ]),
         {
           type: 'chart',
           title: 'result.growth',

@@ -106,7 +106,7 @@ export default defineTool({
             amount: asMoney(allowance, { decimals: 0 }),
           }),
         },
-        expenses,
+        expenses.total.amount.gt(allowance) && expenses,
       ],
     };
   },

@@ -24,7 +24,7 @@ function comparePeriods(periods: Period[]): ComparisonBlock {
   return {
     type: 'comparison',
     title: 'period.monthly',
-    columns: ['field.grossPay', 'result.youReceive'],
+    columns: ['europe.esUnemploymentBenefit.gross', 'result.youReceive'],
     rows: periods.map(({ label, gross, net }) => ({
       label,
       values: [asMoney(gross), asMoney(net)],
@@ -46,7 +46,7 @@ export default defineTool({
         duration: asCount('common.years', data.qualifyingYears),
       }),
       max: MAX_CONTRIBUTED_DAYS,
-      presets: ['360', '720', '1080', '1440', '2160'],
+      presets: ['360', '720', '1440', '2160'],
       example: '1500',
     }),
     children: choiceField({

@@ -99,7 +99,7 @@ export default defineTool({
         },
         {
           type: 'breakdown',
-          title: 'anglosphere.common.yearlySavings',
+          title: 'anglosphere.common.yearlyCost',
           start: { label: 'field.yourContribution', amount: contribution },
           rows: savingRows.filter(({ amount }) => !amount.isZero()),
           total: { label: 'anglosphere.common.costToYou', amount: cost },

@@ -9,7 +9,7 @@ import {
   createEmploymentFields,
   getServiceSpan,
 } from '@/tools/national/shared/employment';
-import { sumAmounts } from '@/tools/shared/breakdowns';
+import { createSumBreakdown, sumAmounts } from '@/tools/shared/breakdowns';
 
 const REASONS = Object.keys(data.multipliers) as (keyof typeof data.multipliers)[];
 const SCALES = { severance: data.severanceScale, serviceAward: data.serviceAwardScale };
@@ -65,14 +65,7 @@ export default defineTool({
           { label: 'result.tax', value: asMoney(tax) },
         ],
       },
-      blocks: [
-        gross.gt(0) && {
-          type: 'breakdown',
-          title: 'result.details',
-          rows,
-          total: { label: 'result.beforeTax', amount: gross },
-        },
-      ],
+      blocks: [gross.gt(0) && createSumBreakdown('result.beforeTax', rows)],
     };
   },
 

@@ -1,6 +1,6 @@
 import data from '@/data/national/in/hra.json';
 import { max, min, multiply, subtract, toDecimal } from '@/lib/decimal';
-import { asLiteral, asMessage, asMoney, asPercent } from '@/lib/quantity';
+import { asCount, asLiteral, asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { defineTool, integerField, moneyField, toggleField } from '@/tools/framework';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
 
@@ -36,7 +36,9 @@ export default defineTool({
       headline: {
         label: 'asia.hra.exempt',
         value: asMoney(exempt),
-        caption: 'asia.hra.oldRegimeOnly',
+        caption: asMessage('asia.hra.oldRegimeOnly', {
+          duration: asCount('common.months', monthCount),
+        }),
         figures: [{ label: 'result.taxablePart', value: asMoney(subtract(received, exempt)) }],
       },
       blocks: [
@@ -54,15 +56,6 @@ export default defineTool({
               value: asMoney(rentLimit),
             },
           ],
-        },
-        {
-          type: 'breakdown',
-          title: 'result.details',
-          rows: [
-            { label: 'result.taxFreePart', amount: exempt },
-            { label: 'result.taxablePart', amount: subtract(received, exempt) },
-          ],
-          total: { label: 'asia.hra.received', amount: received },
         },
       ],
     };

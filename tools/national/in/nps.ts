@@ -5,6 +5,7 @@ import { createRisingAmount, projectByYear } from '@/lib/finance/yearlySavings';
 import { asMessage, asMoney } from '@/lib/quantity';
 import { defineTool, integerField, moneyField, percentField } from '@/tools/framework';
 import { RETIREMENT_AGE_CONFLICT } from '@/tools/shared/ages';
+import { createSumBreakdown } from '@/tools/shared/breakdowns';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
 import { summarizeAccount } from './accountBlocks';
 
@@ -86,16 +87,11 @@ export default defineTool({
             limit: asMoney(data.fullWithdrawalLimit, { decimals: 0 }),
           }),
         },
-        {
-          type: 'breakdown',
-          title: 'result.whereItGoes',
-          rows: [
-            { label: 'asia.nps.taxFreeLumpSum', amount: taxFree },
-            { label: 'asia.nps.taxableLumpSum', amount: subtract(lumpSum, taxFree) },
-            { label: 'asia.nps.annuity', amount: annuity },
-          ],
-          total: { label: 'asia.result.fundAtRetirement', amount: balance },
-        },
+        createSumBreakdown('asia.result.fundAtRetirement', [
+          { label: 'asia.nps.taxFreeLumpSum', amount: taxFree },
+          { label: 'asia.nps.taxableLumpSum', amount: subtract(lumpSum, taxFree) },
+          { label: 'asia.nps.annuity', amount: annuity },
+        ]),
         ...blocks,
       ],
     };

@@ -52,7 +52,7 @@ export default defineTool({
         figures: [{ label: 'asia.thirteenthMonth.earned', value: asMoney(earned) }],
       },
       blocks: [
-        {
+        taxable.gt(0) && {
           type: 'breakdown',
           title: 'result.details',
           rows: [

@@ -131,7 +131,7 @@ export default defineTool({
         },
         {
           type: 'breakdown',
-          title: 'anglosphere.common.yearlySavings',
+          title: 'anglosphere.common.yearlyCost',
           start: { label: 'field.yourContribution', amount: contribution },
           rows,
           total: { label: 'anglosphere.common.costToYou', amount: cost },
