@@ -65,6 +65,7 @@ function PurchaseForm({ plans, defaultPlan, onPurchased }: PurchaseFormProps): R
   useAnnouncement(outcomeText);
 
   const startPurchase = async (): Promise<void> => {
+    if (isPurchasing) return;
     setOutcome(undefined);
     setIsPurchasing(true);
     const result = await purchasePlan(plan.id).catch(() => 'failed' as const);

@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { showToast } from '@/components/Toast';
 import { useServices } from '@/context/app';
 import { useSubscription } from '@/context/entitlement';
@@ -29,7 +29,7 @@ export function useOpenManagement(): () => void {
   const { t } = useLocalization();
   const { billing } = useServices();
   return () => {
-    openURL(billing.managementUrl).catch(() =>
+    Linking.openURL(billing.managementUrl).catch(() =>
       showToast({ tone: 'error', text: t('common.linkFailed') }),
     );
   };
