@@ -77,7 +77,6 @@ export function ExpressionField({
       <TextField
         ref={inputRef}
         multiline
-        variant="title"
         label={t('formulas.expression')}
         placeholder={t('formulas.expressionPlaceholder')}
         hint={t('formulas.expressionHint', { limit: asNumber(MAX_VARIABLE_COUNT) })}
@@ -107,7 +106,7 @@ export function ExpressionField({
             onPress={() => insertText(symbol)}
             style={styles.symbol}
           >
-            <Text variant="title" color="accent" language="en">
+            <Text variant="figure" color="accent" language="en">
               {symbol}
             </Text>
           </Touchable>
