@@ -18,6 +18,47 @@ export const PINNED_RESULT_HEIGHT = 56;
 /** A value that is a sentence wraps from this size instead of shrinking further. */
 const MIN_VALUE_FONT_SIZE = 24;
 
+/** More tiles than this do not fit side by side on a phone. */
+const MAX_TILE_COUNT = 2;
+
+type FiguresProps = Required<Pick<ResultCardProps, 'figures'>>;
+
+function FigureTiles({ figures }: FiguresProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.tiles}>
+      {figures.map(({ label, value }, index) => (
+        <View key={index} style={[styles.panel, styles.tile]}>
+          <FitText variant="heading" color="onFill">
+            {value}
+          </FitText>
+          <Text variant="small" color="onFill">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function FigureList({ figures }: FiguresProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.panel, styles.list]}>
+      {figures.map(({ label, value }, index) => (
+        <View key={index} accessible style={styles.listRow}>
+          <Text variant="caption" color="onFill" style={styles.listLabel}>
+            {label}
+          </Text>
+          <Text variant="strong" color="onFill" align="right" style={styles.listValue}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function ResultCard({
   label,
   value,
@@ -43,19 +84,10 @@ export function ResultCard({
           {caption}
         </Text>
       ))}
-      {figures.length > 0 && (
-        <View style={styles.figures}>
-          {figures.map((figure) => (
-            <View key={figure.label} style={styles.figure}>
-              <FitText variant="heading" color="onFill">
-                {figure.value}
-              </FitText>
-              <Text variant="small" color="onFill">
-                {figure.label}
-              </Text>
-            </View>
-          ))}
-        </View>
+      {figures.length > MAX_TILE_COUNT ? (
+        <FigureList figures={figures} />
+      ) : (
+        figures.length > 0 && <FigureTiles figures={figures} />
       )}
     </GradientCard>
   );
@@ -91,10 +123,14 @@ export function PinnedResult({ label, value }: { label: string; value?: string }
 
 const useStyles = createStyles((colors) => ({
   card: { gap: 2, padding: SPACING.lg + 2 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm + 2 },
-  figure: {
-    flexGrow: 1,
-    flexBasis: 112,
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm + 2 },
+  tile: { flexGrow: 1, flexBasis: 112 },
+  list: { gap: SPACING.xs, marginTop: SPACING.sm + 2 },
+  // A value too long to share the line wraps below its label.
+  listRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  listLabel: { flexGrow: 1, flexBasis: '42%' },
+  listValue: { marginLeft: 'auto', maxWidth: '100%' },
+  panel: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.lg,

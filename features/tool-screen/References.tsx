@@ -64,6 +64,6 @@ export const References = memo(function References({
 }, dequal);
 
 const styles = StyleSheet.create({
-  sources: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  sources: { gap: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   disclaimer: { paddingHorizontal: SPACING.lg },
 });

@@ -1,5 +1,5 @@
 import unitData from '@/data/units.json';
-import { asLiteral, asMessage, type Displayable, type Quantity } from '@/lib/quantity';
+import { asLiteral, asMessage, asNumber, type Displayable, type Quantity } from '@/lib/quantity';
 
 export type UnitId = keyof typeof unitData.units;
 export type UnitCategory = keyof typeof unitData.categories;
@@ -31,8 +31,9 @@ export function getCommonPair(category: UnitCategory): [UnitId, UnitId] {
   return [defaultFrom as UnitId, defaultTo as UnitId];
 }
 
+/** A name such as "Litres per 100 km" takes its number from `hundred`, in the user's digits. */
 export function getUnitName(id: UnitId): Displayable {
-  return `measure.unit.${id}`;
+  return asMessage(`measure.unit.${id}`, { hundred: asNumber(100) });
 }
 
 export function getUnitSymbol(id: UnitId): Displayable {

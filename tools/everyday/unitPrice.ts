@@ -16,6 +16,11 @@ import {
 import { getItemName } from '@/tools/shared/itemNames';
 
 const MEASURES = ['weight', 'volume', 'count'] as const;
+const MEASURE_LABELS = {
+  weight: 'measure.category.mass',
+  volume: 'measure.category.volume',
+  count: 'everydayMeasures.unitPrice.count',
+};
 const WEIGHT_UNITS: UnitId[] = ['gram', 'kilogram', 'ounce', 'pound', 'jin'];
 const VOLUME_UNITS: UnitId[] = [
   'millilitre',
@@ -101,7 +106,7 @@ export default defineTool({
     return {
       measure: choiceField({
         label: 'everydayMeasures.unitPrice.soldBy',
-        options: MEASURES.map((id) => ({ id, label: `everydayMeasures.unitPrice.measure.${id}` })),
+        options: MEASURES.map((id) => ({ id, label: MEASURE_LABELS[id] })),
         default: 'weight',
       }),
       items: listField({

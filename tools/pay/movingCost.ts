@@ -61,6 +61,10 @@ function createCostField(label: string, example?: string): NumberField {
   return moneyField({ label, example, isOptional: true, isHalfWidth: true });
 }
 
+function createMonthlyCostField(label: string, example: string): NumberField {
+  return moneyField({ label, example, isOptional: true, unit: 'period.perMonth' });
+}
+
 function calculateBudget(
   table: RateTable,
   place: PlaceInputs,
@@ -154,8 +158,11 @@ export default defineRateTableTool({
             min: '0',
             example: getExampleAmount(table, salaryShare),
           }),
-          housing: createCostField('pay.movingCost.housing', getExampleAmount(table, housingShare)),
-          livingCosts: createCostField(
+          housing: createMonthlyCostField(
+            'pay.movingCost.housing',
+            getExampleAmount(table, housingShare),
+          ),
+          livingCosts: createMonthlyCostField(
             'pay.movingCost.livingCosts',
             getExampleAmount(table, '0.02'),
           ),

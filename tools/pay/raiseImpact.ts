@@ -29,7 +29,7 @@ export default definePayTool({
     mode: choiceField({
       label: 'pay.raiseImpact.mode',
       options: [
-        { id: 'percent', label: 'pay.raiseImpact.percentage' },
+        { id: 'percent', label: 'everydayMeasures.percentage.title' },
         { id: 'amount', label: 'field.amount' },
       ],
       default: 'percent',

@@ -66,13 +66,15 @@ export function getNetGain(before: TakeHomePay, after: TakeHomePay): Decimal {
   return subtract(after.netAnnual, before.netAnnual);
 }
 
-function describeOlderRegions(table: RateTable, regions: (TaxRegion | undefined)[]): Displayable[] {
+export function describeOlderRegions(
+  table: RateTable,
+  regions: (TaxRegion | undefined)[],
+): Displayable[] {
   return [...new Set(regions)].flatMap((region) =>
     region && region.year < table.year
       ? asMessage('pay.notice.olderRegion', {
           region: asLiteral(region.name),
           regionYear: asYear(region.year),
-          year: asYear(table.year),
         })
       : [],
   );
@@ -91,10 +93,7 @@ export function listYearNotices(
   ].map((text) => ({ type: 'notice', tone: 'warning', text }));
 }
 
-/**
- * `places` holds the entered values of each place in the form. The year and `validTo` are those of
- * the oldest part, so that the result card names the year of a region that has lapsed.
- */
+/** `places` holds the entered values of each place in the form. */
 export function createTaxDataSet(
   table: RateTable,
   places: EnteredValues[],
@@ -108,12 +107,10 @@ export function createTaxDataSet(
   const parts = [table, ...regions, isSelfEmployed ? table.selfEmployment : undefined];
   const assumptions = parts.flatMap((part) => part?.assumptions ?? []);
   const sources = [...parts.flatMap((part) => part?.sources ?? []), ...localTaxSources];
-  const year = Math.min(...regions.map((region) => region?.year ?? table.year));
-  const validToYear = Number(table.validTo.slice(0, 4)) - (table.year - year);
   return {
-    year,
+    year: table.year,
     version: table.version,
-    validTo: `${validToYear}${table.validTo.slice(4)}`,
+    validTo: table.validTo,
     assumptions: [
       ...describeOlderRegions(table, regions),
       ...new Map(

@@ -1,5 +1,5 @@
 /** Definitions of tools that calculate with a country's rate table. */
-import type { Displayable } from '@/lib/quantity';
+import { asMessage, type Displayable } from '@/lib/quantity';
 import { getRegionCurrency } from '@/lib/regions';
 import type { RateTable } from '@/lib/tax';
 import type {
@@ -13,7 +13,7 @@ import type {
 } from '@/tools/framework';
 import {
   createTaxDataSet,
-  listYearNotices,
+  describeOlderRegions,
   readJurisdiction,
   type Jurisdiction,
 } from './jurisdiction';
@@ -55,7 +55,11 @@ function describeMissingTable(country: string): ToolResult {
   };
 }
 
-/** Adds the country field, the result for a country without a table, and the year notices. */
+function appendSentence(first: Displayable | undefined, second: Displayable): Displayable {
+  return first ? asMessage('pay.twoSentences', { first, second }) : second;
+}
+
+/** Adds the country field, the result for a country without a table, and an older region's year. */
 export function defineRateTableTool<F extends Fields>(
   settings: RateTableToolSettings<F>,
 ): ToolDefinition {
@@ -74,10 +78,11 @@ export function defineRateTableTool<F extends Fields>(
       if (!('headline' in outcome)) return outcome;
       const places = settings.listPlaces(context.entered);
       const regions = places.map((place) => findSelectedRegion(table, place.region));
-      return {
-        ...outcome,
-        blocks: [...outcome.blocks, ...listYearNotices(table, regions, context)],
-      };
+      const caption = describeOlderRegions(table, regions).reduce(
+        appendSentence,
+        outcome.headline.caption,
+      );
+      return { ...outcome, headline: { ...outcome.headline, caption } };
     },
 
     getDataSet(context) {

@@ -17,6 +17,7 @@ function Row({ row, columns }: { row: ComparisonRow; columns: Displayable[] }): 
   const styles = useStyles();
   const { t } = useLocalization();
   const onPress = use(FigurePressContext);
+  const isTie = row.bestIndexes?.length === row.values.length;
   return (
     <View style={styles.row}>
       <Text variant="caption" color="muted">
@@ -24,7 +25,7 @@ function Row({ row, columns }: { row: ComparisonRow; columns: Displayable[] }): 
       </Text>
       <View style={styles.cells}>
         {row.values.map((value, index) => {
-          const isBest = row.bestIndexes?.includes(index) ?? false;
+          const isBest = !isTie && (row.bestIndexes?.includes(index) ?? false);
           const label = [
             row.label,
             columns[index] ?? row.label,
@@ -92,7 +93,7 @@ export function Comparison({
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { gap: SPACING.sm + 2 },
+  card: { gap: SPACING.md + 2 },
   row: { gap: SPACING.xs },
   cells: { flexDirection: 'row', gap: SPACING.xs },
   heading: { flex: 1, alignSelf: 'flex-end' },

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm + 2,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   // A value too long to share the line wraps below its label.
   texts: {

@@ -123,12 +123,12 @@ export default defineTool({
       label: 'field.mode',
       options: [
         { id: 'time', label: 'borrowing.timeToRepay' },
-        { id: 'payment', label: 'field.monthlyPayment' },
+        { id: 'payment', label: 'result.monthlyPayment' },
       ],
       default: 'time',
     }),
     payment: moneyField({
-      label: 'field.monthlyPayment',
+      label: 'result.monthlyPayment',
       min: '0.01',
       example: '250',
       when: { mode: 'time' },

@@ -69,7 +69,7 @@ export default defineTool({
     hasMortgage: toggleField({ label: 'borrowing.rentalYield.withMortgage', default: false }),
     loan: moneyField({ label: 'field.loanAmount', example: '200000', when: { hasMortgage: true } }),
     mortgagePayment: moneyField({
-      label: 'field.monthlyPayment',
+      label: 'result.monthlyPayment',
       example: '1200',
       when: { hasMortgage: true },
     }),

@@ -5,10 +5,11 @@ import settleUp from './settleUp';
 function listPayments(paidAmounts, change = {}) {
   const entered = { people: String(paidAmounts.length), ...change };
   paidAmounts.forEach((paid, index) => {
-    entered[`people.${index}.name`] = 'ABCD'[index];
+    entered[`people.${index}.name`] = 'ABCDE'[index];
     entered[`people.${index}.paid`] = paid;
   });
-  const { figures = [] } = findBlock(calculate(settleUp, entered), 'figures') ?? {};
+  const result = calculate(settleUp, entered);
+  const { figures } = findBlock(result, 'figures') ?? result.headline;
   return figures.map(({ label, value }) => [
     label.params.payer.value,
     label.params.payee.value,
@@ -39,6 +40,10 @@ test('100 among three loses no cent', () => {
 
 test('two shares pay twice as much as one', () => {
   expect(listPayments(['90', '0'], { 'people.1.shareCount': '2' })).toEqual([['B', 'A', '60.00']]);
+});
+
+test('lists every payment when there are too many for the result card', () => {
+  expect(listPayments(['500', '0', '0', '0', '0'])).toHaveLength(4);
 });
 
 test('equal spending needs no payment', () => {

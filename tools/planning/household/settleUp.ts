@@ -4,6 +4,7 @@ import { asCount, asMessage, asMoney, type Displayable } from '@/lib/quantity';
 import { defineTool, integerField, listField, moneyField, type Figure } from '@/tools/framework';
 import { createItemNameField, getItemName } from '@/tools/shared/itemNames';
 
+const MAX_CARD_PAYMENT_COUNT = 3;
 const NUMBERED_KEY = 'planning.settleUp.numbered';
 const EXAMPLE_AMOUNTS = ['420', '135', '45'];
 
@@ -90,6 +91,7 @@ export default defineTool({
       share: shares[index] ?? ZERO,
     }));
     const payments = listPayments(members);
+    const fitsOnCard = payments.length <= MAX_CARD_PAYMENT_COUNT;
     return {
       headline: {
         label: 'result.totalPaid',
@@ -98,9 +100,10 @@ export default defineTool({
           payments.length > 0
             ? asCount('planning.settleUp.paymentCount', payments.length)
             : 'planning.settleUp.settled',
+        figures: fitsOnCard ? payments : undefined,
       },
       blocks: [
-        payments.length > 0 && {
+        !fitsOnCard && {
           type: 'figures',
           title: 'planning.settleUp.payments',
           figures: payments,

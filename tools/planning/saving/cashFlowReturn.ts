@@ -36,12 +36,10 @@ export default defineTool({
     finalValue: moneyField({
       label: 'planning.returns.finalValue',
       example: '18200',
-      isHalfWidth: true,
     }),
     endDate: dateField({
       label: 'field.endDate',
       default: today,
-      isHalfWidth: true,
       ...DATE_BOUNDS,
     }),
     transactions: listField({
@@ -66,12 +64,10 @@ export default defineTool({
             label: 'field.amount',
             min: '0.01',
             example: example?.amount,
-            isHalfWidth: true,
           }),
           date: dateField({
             label: 'field.date',
             example: example && addMonths(today, -example.monthsAgo),
-            isHalfWidth: true,
             ...DATE_BOUNDS,
           }),
         };
