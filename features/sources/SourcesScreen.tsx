@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/EmptyState';
@@ -15,10 +15,8 @@ export function SourcesScreen(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const listRef = useRef<FlatList>(null);
   const [query, setQuery] = useState('');
-  // The first search loads every group, which must not hold up the typed letter.
-  const deferredQuery = useDeferredValue(query);
-  const isBrowsing = deferredQuery.trim() === '';
-  const { rows, setVisibleCount } = useSourceRows(deferredQuery);
+  const isBrowsing = query.trim() === '';
+  const { rows, setVisibleCount } = useSourceRows(query);
 
   const changeQuery = (text: string): void => {
     setQuery(text);
