@@ -44,7 +44,7 @@ function Offer({ featureId, onPurchased }: UpgradeProps): ReactNode {
   const isCompact = useIsCompact();
   const leadFeature = ALL_PRO_FEATURES.find(({ id }) => id === featureId);
   const featureList = <FeatureList leadFeature={leadFeature} />;
-  // On a short phone the list follows the plans, so that the price and terms need no scrolling.
+  // On a short phone the list comes last, so that the price, terms and links need no scrolling.
   return (
     <ScreenScrollView>
       <Hero
@@ -58,8 +58,8 @@ function Offer({ featureId, onPurchased }: UpgradeProps): ReactNode {
       )}
       {!isCompact && featureList}
       <Checkout onPurchased={onPurchased} />
-      {isCompact && featureList}
       <FooterLinks />
+      {isCompact && featureList}
     </ScreenScrollView>
   );
 }
