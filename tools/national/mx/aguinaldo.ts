@@ -51,7 +51,6 @@ export default defineTool({
       headline: {
         label: 'result.youReceive',
         value: asMoney(deductions.total.amount),
-        caption: 'latinAmerica.mxAguinaldo.caption',
         figures: [
           { label: 'result.beforeTax', value: asMoney(gross) },
           { label: 'result.tax', value: asMoney(tax) },

@@ -230,11 +230,7 @@ export default defineTool({
     };
   },
 
-  assumptions: [
-    'latinAmerica.mxFiniquito.assumption',
-    'assumption.beforeTax',
-    'assumption.statutoryMinimum',
-  ],
+  assumptions: ['latinAmerica.mxFiniquito.assumption', 'assumption.statutoryMinimum'],
   sources: [],
   getDataSet: ({ today }) => ({
     ...combineWithRateTable(data, requireRateTable('MX', today)),

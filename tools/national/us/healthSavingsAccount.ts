@@ -64,7 +64,11 @@ export default defineTool({
       label: asMessage('anglosphere.hsa.catchUp', { age: asNumber(data.catchUp.fromAge) }),
       default: false,
     }),
-    isThroughPayroll: toggleField({ label: 'anglosphere.hsa.throughPayroll', default: true }),
+    isThroughPayroll: toggleField({
+      label: 'anglosphere.hsa.throughPayroll',
+      default: true,
+      isAdvanced: true,
+    }),
     years: integerField({
       label: 'field.years',
       min: '1',
