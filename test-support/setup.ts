@@ -1,4 +1,6 @@
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// Metro bundles the sheet's source. The worklets of its CommonJS build capture all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 jest.mock('expo-clipboard', () => ({
   getStringAsync: jest.fn(async () => ''),
   setStringAsync: jest.fn(async () => true),
