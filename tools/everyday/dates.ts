@@ -119,6 +119,7 @@ export default defineTool({
       label: 'everydayMeasures.dates.weekendDays',
       options: WEEKENDS.map((id) => ({ id, label: `everydayMeasures.dates.weekend.${id}` })),
       default: getRegionWeekend(region),
+      hasRegionalDefault: true,
       when: { isWorkingDaysOnly: true },
     }),
     days: integerField({
