@@ -10,6 +10,7 @@ const COUNTRY_WITHOUT_TABLE = 'AF';
 
 const PLACES = {
   us: { country: 'US', region: 'PA' },
+  'us-older-state': { country: 'US', region: 'AR' },
   de: { country: 'DE' },
   in: { country: 'IN' },
   gb: { country: 'GB' },

@@ -18,8 +18,8 @@ test.each([
 
 test('shows the days to the next birthday and the weekday of birth', () => {
   expect(listFigureTexts(calculate(age, { birthDate: '1990-06-15' }).headline)).toEqual([
-    'To the next birthday: 156 days',
-    'Day of birth: Friday',
+    'Until next birthday: 156 days',
+    'Weekday of birth: Friday',
   ]);
 });
 

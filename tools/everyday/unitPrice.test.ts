@@ -38,7 +38,7 @@ test('names the winner on the result card', () => {
 test('shows the saving against the next cheapest', () => {
   // 2 kg at 5 a pound costs 22.05.
   expect(listFigureTexts(compare(MIXED_ITEMS).headline)).toEqual([
-    'Saved against the same amount of Bag: $4.05',
+    'Saving compared with the same amount of Bag: $4.05',
   ]);
 });
 

@@ -78,8 +78,13 @@ test('leaves the year of a lapsed table to the result card', () => {
 });
 
 test('names the year of a state older than the federal table on the result card', () => {
-  const { headline } = calculate(takeHomePay, { pay: '30000', region: 'PA' });
+  const { headline } = calculate(takeHomePay, { pay: '30000', region: 'AR' });
   expect(headline.caption.params.second.key).toBe('pay.notice.olderRegion');
+});
+
+test('shows income tax as zero when none is due', () => {
+  const result = calculate(takeHomePay, { pay: '10000' }, UK);
+  expect(getFigure(result, 'tax.line.incomeTax')).toBe('0.00');
 });
 
 describe('in a country without a table', () => {

@@ -92,7 +92,6 @@ export function createAreaFields(
     options: table.regions.map(({ id, name }) => ({ id, label: asLiteral(name) })),
     default: table.defaultRegion ?? region.id,
     isSearchable: true,
-    isHalfWidth: true,
     resets: ['localArea', ...regionOptionIds],
   });
   if (!region.localTaxes?.length) return { region: regionField };

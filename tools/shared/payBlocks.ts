@@ -59,13 +59,14 @@ export function createPayBreakdown(
       amount: toPeriodAmount(getDeduction(pay, line.id), getDeduction(baseline, line.id)),
     }))
     .filter(({ amount }) => !amount.isZero());
+  const owesIncomeTax = [...linesById.values()].some(({ kind }) => kind === 'incomeTax');
   const gross = toPeriodAmount(pay.grossAnnual, baseline?.grossAnnual ?? ZERO);
   const net = subtract(gross, sumAmounts(rows));
   return {
     type: 'breakdown',
     title,
     start: { label: grossLabel ?? 'field.grossPay', amount: gross },
-    rows,
+    rows: owesIncomeTax ? rows : [{ label: 'tax.line.incomeTax', amount: ZERO }, ...rows],
     lockedLabel: isLocalTaxLocked ? 'tax.line.localTax' : undefined,
     total: { label: netLabel ?? 'field.netPay', amount: net },
   };

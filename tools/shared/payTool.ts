@@ -67,8 +67,7 @@ export function defineRateTableTool<F extends Fields>(
     getFields(context): Fields {
       const table = loadSelectedTable(context.entered, context);
       const fields: Fields = table ? settings.getFields(table, context) : {};
-      const country = { ...createCountryField(context), isHalfWidth: 'region' in fields };
-      return { country, ...fields };
+      return { country: createCountryField(context), ...fields };
     },
 
     calculateResult(inputs, context) {
