@@ -41,7 +41,7 @@ function MarkedText({ text, range }: { text: string; range: TextRange }): ReactN
     <Text variant="strong" style={styles.markedText}>
       {text.slice(0, range.start)}
       <Text testID="formula-error" variant="heading" color="onFill" style={styles.mark}>
-        {text.slice(range.start, range.end) || MISSING_OPERAND}
+        {` ${text.slice(range.start, range.end) || MISSING_OPERAND} `}
       </Text>
       {text.slice(range.end)}
     </Text>
