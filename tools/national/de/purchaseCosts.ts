@@ -1,6 +1,6 @@
 import data from '@/data/national/de/purchaseCosts.json';
 import { toDecimal, type Decimal } from '@/lib/decimal';
-import { asLiteral, asPercent } from '@/lib/quantity';
+import { asPercent } from '@/lib/quantity';
 import {
   choiceField,
   defineTool,
@@ -22,7 +22,7 @@ export default defineTool({
       price: moneyField({ label: 'field.purchasePrice', min: '5000', example: '400000' }),
       state: choiceField({
         label: 'tax.region.state',
-        options: STATE_IDS.map((id) => ({ id, label: asLiteral(data.states[id].name) })),
+        options: STATE_IDS.map((id) => ({ id, label: `places.DE.${id}` })),
         default: 'NW',
       }),
       agentRate: percentField({

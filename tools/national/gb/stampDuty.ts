@@ -65,8 +65,8 @@ export default defineTool({
       label: 'anglosphere.stampDuty.location',
       options: [
         { id: 'england', label: 'anglosphere.stampDuty.england' },
-        { id: 'scotland', label: 'anglosphere.stampDuty.scotland' },
-        { id: 'wales', label: 'anglosphere.stampDuty.wales' },
+        { id: 'scotland', label: 'places.GB.SCT' },
+        { id: 'wales', label: 'places.GB.WLS' },
       ],
       default: 'england',
     }),
