@@ -61,6 +61,8 @@ function createFields(table: RateTable, context: ToolContext): Fields {
     ...createPersonalFields(table, listEnteredPlaces(context.entered, 'places'), context),
     places: listField({
       ...PLACE_COUNTS,
+      // Amounts with cents do not fit four columns on a phone.
+      maxCount: 3,
       label: 'proTools.localTax.places',
       addLabel: 'proTools.localTax.add',
       getItemTitle: getPlaceTitle,

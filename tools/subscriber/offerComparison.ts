@@ -4,28 +4,19 @@ import {
   defineTool,
   type ComparisonRow,
   type CurrencyPair,
-  type DataSet,
   type Figure,
   type Headline,
-  type NoticeBlock,
   type ToolContext,
 } from '@/tools/framework';
 import { getItemName } from '@/tools/shared/itemNames';
-import {
-  calculatePay,
-  createTaxDataSet,
-  listYearNotices,
-  readJurisdiction,
-} from '@/tools/shared/jurisdiction';
-import { findSelectedRegion } from '@/tools/shared/jurisdictionFields';
+import { calculatePay, readJurisdiction } from '@/tools/shared/jurisdiction';
+import { listCountryNotices, mergeDataSets } from './offerDataSets';
 import {
   OFFER_NAME_KEY,
   createComparisonFields,
-  describeInCountry,
   describePair,
   getCommonCurrency,
   getRateFieldId,
-  groupOffersByCountry,
   listCurrencyPairs,
   loadOfferTable,
 } from './offerFields';
@@ -128,42 +119,26 @@ function describeBest(candidates: Candidate[]): Headline {
   };
 }
 
+/** Four columns leave no room for a currency symbol, so their headings name the currency. */
+function hasNarrowColumns(offers: Offer[]): boolean {
+  return offers.length > 3;
+}
+
+function listColumns(offers: Offer[]): Displayable[] {
+  return offers.map(({ name, currency }) =>
+    hasNarrowColumns(offers)
+      ? asMessage('pay.labelWithName', { label: name, name: asLiteral(currency) })
+      : name,
+  );
+}
+
 /** A row that is zero for every offer is left out. */
 function listAmountRows(offers: Offer[], label: string, key: keyof OfferAmounts): ComparisonRow[] {
   if (offers.every((offer) => offer[key].isZero())) return [];
-  return [{ label, values: offers.map((offer) => asWholeMoney(offer[key], offer.currency)) }];
-}
-
-function listCountryNotices(context: ToolContext): NoticeBlock[] {
-  const groups = groupOffersByCountry(context);
-  return groups.flatMap(({ table, places }) => {
-    const regions = places.map((place) => findSelectedRegion(table, place.region));
-    return listYearNotices(table, regions, context).map((notice) => ({
-      ...notice,
-      text: describeInCountry(notice.text, table, groups),
-    }));
-  });
-}
-
-/** The year and version are those of the country whose figures lapse first. */
-function mergeDataSets(context: ToolContext): DataSet {
-  const groups = groupOffersByCountry(context);
-  const dataSets = groups.map(({ table, places }) => {
-    const dataSet = createTaxDataSet(table, places);
-    const assumptions = (dataSet.assumptions ?? []).map((text) =>
-      describeInCountry(text, table, groups),
-    );
-    return { ...dataSet, assumptions };
-  });
-  const firstToLapse = dataSets.reduce((first, dataSet) =>
-    (dataSet.validTo ?? '') < (first.validTo ?? '') ? dataSet : first,
+  const values = offers.map((offer) =>
+    hasNarrowColumns(offers) ? asNumber(offer[key], 0) : asWholeMoney(offer[key], offer.currency),
   );
-  const sources = dataSets.flatMap((dataSet) => dataSet.sources);
-  return {
-    ...firstToLapse,
-    assumptions: dataSets.flatMap((dataSet) => dataSet.assumptions),
-    sources: [...new Map(sources.map((source) => [source.url, source])).values()],
-  };
+  return [{ label, values }];
 }
 
 export default defineTool({
@@ -214,7 +189,7 @@ export default defineTool({
         {
           type: 'comparison',
           title: 'pay.result.eachYear',
-          columns: offers.map(({ name }) => name),
+          columns: listColumns(offers),
           rows,
         },
         rates.length > 0 && {
