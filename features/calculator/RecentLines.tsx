@@ -39,7 +39,11 @@ export const RecentLines = memo(function RecentLines(): ReactNode {
   const lastEntry = visibleEntries.at(-1);
 
   return (
-    <View style={styles.area} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View
+      testID="recent-lines"
+      style={styles.area}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       {lastEntry ? (
         <Touchable
           label={describeEntry(lastEntry, locale)}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '@/components/Icon';
@@ -29,6 +29,8 @@ export const TapeLine = memo(function TapeLine({
 }: TapeLineProps): ReactNode {
   const styles = useStyles();
   const { t, locale } = useLocalization();
+  // The line moves with the pointer, so the end of a swipe can also arrive as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
   const { expression, result } = formatEntry(pendingEntry, locale);
   const willChange = pendingEntry.result !== entry.result;
   const { error, note } = pendingEntry;
@@ -49,6 +51,8 @@ export const TapeLine = memo(function TapeLine({
     <ReanimatedSwipeable
       renderRightActions={renderDeletePanel}
       rightThreshold={DELETE_PANEL_WIDTH}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => onDelete(entry.id)}
     >
       <View style={styles.surface}>
@@ -57,7 +61,7 @@ export const TapeLine = memo(function TapeLine({
           accessibilityHint={t('tape.editLine')}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={() => onDelete(entry.id)}
-          onPress={() => onEdit(entry.id)}
+          onPress={() => !isSwiping && onEdit(entry.id)}
           style={styles.line}
         >
           <View style={styles.texts}>

@@ -21,7 +21,7 @@ interface TapeEditState {
 }
 
 export function useTapeEdit(): TapeEditState {
-  const { tape } = useDatabase();
+  const { tape, inputLine } = useDatabase();
   const { clock } = useServices();
   const { t } = useLocalization();
   const entries = useRecord('tape');
@@ -36,6 +36,10 @@ export function useTapeEdit(): TapeEditState {
 
   const saveEdit = useStableCallback(() => {
     if (edit) tape.setState(applyEdit(entries, edit, clock.getNow()));
+    // The calculator's display has no error mark, so it stops showing a line that became invalid.
+    if (tape.getState().at(-1)?.error && inputLine.getState().isShowingResult) {
+      inputLine.setState({ ...inputLine.getState(), isShowingResult: false });
+    }
     setEdit(undefined);
   });
   const startEdit = useStableCallback((entryId: string) => {
