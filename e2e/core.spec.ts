@@ -151,3 +151,11 @@ test('a full tape leaves the keypad in view on a small phone', async ({ page }) 
   const app = await openApp(page, { records: { tape } });
   await expect(app.findControl('Equals')).toBeInViewport({ ratio: 1 });
 });
+
+test('the picker closes once a tool is chosen', async ({ page }) => {
+  const app = await openApp(page);
+  await app.press('calculator.tools');
+  await app.pressLabel('BMI');
+  await expect(page).toHaveURL('/tools/bmi');
+  await expect(page.getByLabel('Search tools')).toHaveCount(0);
+});
