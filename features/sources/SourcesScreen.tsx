@@ -39,6 +39,7 @@ export function SourcesScreen(): ReactNode {
           />
         )}
         initialNumToRender={16}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.list, { paddingBottom: bottom + SPACING.xl }]}

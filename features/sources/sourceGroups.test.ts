@@ -52,13 +52,18 @@ test('no group repeats a link', () => {
   for (const urls of groups.map(loadUrls)) expect(urls).toEqual([...new Set(urls)]);
 });
 
-test('listing the groups loads no rate table', () => {
+test('a rate table loads with its group, and not before', () => {
   jest.isolateModules(() => {
-    const loadTable = jest.fn();
-    jest.doMock('@/data/rate-tables/US/2026.json', loadTable);
+    const path = '@/data/rate-tables/GB/2026.json';
+    const loadFile = jest.fn(() => jest.requireActual(path));
+    jest.doMock(path, loadFile);
 
-    require('./sourceGroups').listSourceGroups();
+    const group = require('./sourceGroups')
+      .listSourceGroups()
+      .find(({ id }) => id === 'GB');
+    expect(loadFile).not.toHaveBeenCalled();
 
-    expect(loadTable).not.toHaveBeenCalled();
+    group.loadEntries(TODAY);
+    expect(loadFile).toHaveBeenCalled();
   });
 });
