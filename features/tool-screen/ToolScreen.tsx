@@ -7,9 +7,9 @@ import { Screen } from '@/components/Screen';
 import { SPACING } from '@/constants/tokens';
 import { CurrencyProvider, useLocalization } from '@/context/locale';
 import type { Decimal } from '@/lib/decimal';
-import { asMessage, asYear } from '@/lib/quantity';
+import { asMessage, asYear, type Displayable } from '@/lib/quantity';
 import { getRegionCurrency } from '@/lib/regions';
-import type { Figure, ToolDefinition } from '@/tools/framework';
+import type { DataSet, Figure, ToolDefinition } from '@/tools/framework';
 import { listNumberFields } from '@/tools/framework/form';
 import { fillExample } from '@/tools/framework/run';
 import type { Tool } from '@/tools/registry';
@@ -38,6 +38,14 @@ interface ToolScreenProps {
 /** From this scroll offset the card's figure is leaving the view, and the pinned line covers it. */
 const PIN_OFFSET = 32;
 
+/** A tax year that ends in the next calendar year is named by both: 2026 – 2027. */
+function describePeriod({ year, validTo }: DataSet): Displayable {
+  const endsInNextYear = validTo?.startsWith(String(year + 1)) && !validTo.endsWith('12-31');
+  return endsInNextYear
+    ? asMessage('result.range', { from: asYear(year), to: asYear(year + 1) })
+    : asYear(year);
+}
+
 function ToolBody({
   tool,
   definition,
@@ -56,6 +64,7 @@ function ToolBody({
 
   const dataSet = definition.getDataSet?.(context);
   const isOutdated = dataSet?.validTo !== undefined && dataSet.validTo < context.today;
+  const hasAllRates = exchangeRates.pairStates.every(({ rate }) => rate);
   const isUntouched = listNumberFields(fields).every(({ path }) => !context.entered[path]);
 
   return (
@@ -81,7 +90,7 @@ function ToolBody({
               summary={`${tool.textKey}.summary`}
               note={
                 isOutdated
-                  ? asMessage('tool.earlierYear', { year: asYear(dataSet.year) })
+                  ? asMessage('tool.earlierYear', { year: describePeriod(dataSet) })
                   : undefined
               }
               onTryExample={
@@ -100,12 +109,12 @@ function ToolBody({
             />
           )}
           {result && <ResultBlocks blocks={result.blocks} />}
-          {headline && <ResultActions figure={headline} />}
+          {headline && hasAllRates && <ResultActions figure={headline} />}
           {result && <RelatedTools tool={tool} />}
           <References
             assumptions={[...definition.assumptions, ...(dataSet?.assumptions ?? [])]}
             sources={[...(dataSet?.sources ?? []), ...definition.sources]}
-            edition={dataSet && { year: dataSet.year, version: dataSet.version }}
+            edition={dataSet && { period: describePeriod(dataSet), version: dataSet.version }}
           />
         </FormScrollView>
       </View>
