@@ -28,12 +28,8 @@ function CacheNotice({ indexStates }: Pick<IndexListProps, 'indexStates'>): Reac
   const text = oldestDate && t('markets.notUpdated', { date: asDate(oldestDate) });
   useAnnouncement(text);
   if (!oldestDate || !text) return null;
-  return (
-    <>
-      <Notice tone="info" text={text} />
-      {isStale(oldestDate, today) && <Notice tone="warning" text={t(STALE_WARNING)} />}
-    </>
-  );
+  if (!isStale(oldestDate, today)) return <Notice tone="info" text={text} />;
+  return <Notice tone="warning" text={`${text}\n${t(STALE_WARNING)}`} />;
 }
 
 export function IndexList({ indexStates, onRetry }: IndexListProps): ReactNode {
