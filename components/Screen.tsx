@@ -53,18 +53,18 @@ export function Screen({ title, action, onBack = goBack, children }: ScreenProps
             label={t('common.back')}
             onPress={onBack}
           />
-          <View style={styles.titleGroup}>
-            <View style={styles.titleDot} />
-            <Text
-              role="heading"
-              variant="title"
-              align="center"
-              maxFontSizeMultiplier={1.4}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-          </View>
+          <Text
+            role="heading"
+            variant="title"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            <View style={styles.titleDotBox}>
+              <View style={styles.titleDot} />
+            </View>
+            {title}
+          </Text>
           <View style={styles.actionSlot}>{action}</View>
         </View>
         {children}
@@ -100,15 +100,16 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  titleGroup: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
+  // Inline, so that the dot stays beside the first word of a title that wraps.
+  titleDotBox: { width: 10 + SPACING.sm },
+  titleDot: {
+    width: 10,
+    height: 10,
+    transform: [{ translateY: -1 }],
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accent,
   },
-  titleDot: { width: 10, height: 10, borderRadius: RADII.pill, backgroundColor: colors.accent },
-  title: { flexShrink: 1 },
+  title: { flex: 1 },
   actionSlot: { minWidth: TOUCH_TARGET },
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.md },
 }));

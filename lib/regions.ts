@@ -24,3 +24,8 @@ export function getFirstWeekday(region: string): number {
   const firstWeekdayByRegion: Record<string, string> = firstWeekdays;
   return WEEKDAY_IDS.indexOf(firstWeekdayByRegion[region] ?? 'mon');
 }
+
+/** The translation key of a state, province or other region of a rate table. */
+export function getPlaceKey(country: string, regionId: string): string {
+  return `places.${country}.${regionId}`;
+}

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { ListCard, Section } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useLocalization } from '@/context/locale';
-import { listStates, type Household } from '@/lib/benefits';
+import { type Household } from '@/lib/benefits';
 import { sum, type Decimal } from '@/lib/decimal';
 import { asCount } from '@/lib/quantity';
+import { getPlaceKey } from '@/lib/regions';
 import { listNumberFields } from '@/tools/framework/form';
 import { STEP_IDS, type Answers, type StepId } from './questions';
 import { STEP_ICONS } from './stepIcons';
@@ -31,7 +32,7 @@ export function AnswerList({ household, fieldsByStep, onChange }: AnswerListProp
     t(asDollars(sum(listNumberFields(fieldsByStep[step]).map(({ value }) => value as Decimal))));
   const facts = fieldsByStep.facts.filter(({ value }) => value).map(({ field }) => t(field.label));
   const summaries: Record<StepId, string | undefined> = {
-    state: listStates().find(({ id }) => id === household.state)?.name,
+    state: t(getPlaceKey('US', household.state)),
     household: t(asCount('benefits.answers.people', household.ages.length)),
     income: formatTotal('income'),
     expenses: formatTotal('expenses'),

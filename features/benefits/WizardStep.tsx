@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { SelectField } from '@/components/fields/SelectField';
 import { Notice } from '@/components/Notice';
+import { sortOptions } from '@/components/sheets/OptionSheet';
 import { SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
 import { FormCard } from '@/features/tool-screen/fields/FormCard';
@@ -14,6 +15,7 @@ import {
   type FormController,
 } from '@/features/tool-screen/fields/useFormController';
 import { listStates } from '@/lib/benefits';
+import { getPlaceKey } from '@/lib/regions';
 import type { EnteredValues } from '@/tools/framework';
 import type { FormField } from '@/tools/framework/form';
 import { flagUnanswered, isIncomplete, type StepId } from './questions';
@@ -32,9 +34,12 @@ interface WizardStepProps {
 
 /** The prompt is an option until a state is chosen, so that no picker opens on Alabama. */
 function StateCard({ form }: { form: FormController }): ReactNode {
-  const { t } = useLocalization();
+  const { t, locale } = useLocalization();
   const { text = '', error } = form.fields[0] ?? {};
-  const states = listStates().map(({ id, name }) => ({ id, label: name }));
+  const states = sortOptions(
+    listStates().map(({ id }) => ({ id, label: t(getPlaceKey('US', id)) })),
+    locale.language,
+  );
   return (
     <Card>
       <SelectField

@@ -1,7 +1,8 @@
 /** The wizard's steps, and the household that their answers describe. */
 import { MAX_AGE, MAX_HOUSEHOLD_SIZE, listStates, type Household } from '@/lib/benefits';
 import { add, type Decimal } from '@/lib/decimal';
-import { asLiteral, asMessage, asNumber, type Displayable } from '@/lib/quantity';
+import { asMessage, asNumber, type Displayable } from '@/lib/quantity';
+import { getPlaceKey } from '@/lib/regions';
 import {
   choiceField,
   integerField,
@@ -69,7 +70,7 @@ function monthlyField(label: string, settings?: Partial<NumberField>): NumberFie
 
 /** No state is preselected, since a wrong one would change most results. */
 function getStateFields(): Fields {
-  const options = listStates().map(({ id, name }) => ({ id, label: asLiteral(name) }));
+  const options = listStates().map(({ id }) => ({ id, label: getPlaceKey('US', id) }));
   return { state: choiceField({ label: 'benefits.field.state', options, default: '' }) };
 }
 

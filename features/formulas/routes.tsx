@@ -1,15 +1,13 @@
 /** The routes under `/formulas`. A link can open them, so each checks its own access. */
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import * as v from 'valibot';
 import { useRecord } from '@/context/app';
 import { useIsSubscriber } from '@/context/entitlement';
 import type { SavedFormula } from '@/context/records/formulas';
 import { AccentProvider } from '@/context/theme';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
+import { parseSentValue } from '@/features/tool-screen/sentValue';
 import { UpgradeScreen } from '@/features/upgrade/UpgradeScreen';
-import { Decimal } from '@/lib/decimal';
-import { decimalStringSchema } from '@/lib/schemas';
 import { FormulaEditor } from './FormulaEditor';
 import { FormulaRunner } from './FormulaRunner';
 import { TOOL_ID } from './navigation';
@@ -24,10 +22,9 @@ function useFormulaParams(): { id?: string; value?: string; formula?: SavedFormu
 export function FormulaRoute(): ReactNode {
   const { value, formula } = useFormulaParams();
   if (!formula) return <NotFoundScreen />;
-  const sentValue = v.is(decimalStringSchema, value) ? new Decimal(value) : undefined;
   return (
     <AccentProvider key={`${formula.id} ${value}`} accent="violet">
-      <FormulaRunner formula={formula} sentValue={sentValue?.isFinite() ? sentValue : undefined} />
+      <FormulaRunner formula={formula} sentValue={parseSentValue(value)} />
     </AccentProvider>
   );
 }

@@ -2,6 +2,7 @@
 import type { IconName } from '@/constants/icons';
 import { listBenefitSources } from '@/lib/benefits';
 import { asLiteral, type Displayable } from '@/lib/quantity';
+import { getPlaceKey } from '@/lib/regions';
 import type { Source } from '@/lib/source';
 import { listRateTables, loadRateTable, type RateTable } from '@/lib/tax';
 import { RATE_TABLE_COUNTRIES } from '@/lib/tax/tables';
@@ -52,9 +53,9 @@ function listToolEntries(tool: Tool, today: string): SourceEntry[] {
   return toEntries([...definition.sources, ...(dataSet?.sources ?? [])], `${tool.textKey}.title`);
 }
 
-function listRegionalEntries({ regions }: RateTable): SourceEntry[] {
-  return regions.flatMap(({ name, sources, localTaxes = [] }) => [
-    ...toEntries(sources, asLiteral(name)),
+function listRegionalEntries({ country, regions }: RateTable): SourceEntry[] {
+  return regions.flatMap(({ id, sources, localTaxes = [] }) => [
+    ...toEntries(sources, getPlaceKey(country, id)),
     ...localTaxes.flatMap((localTax) => toEntries(localTax.sources, asLiteral(localTax.name))),
   ]);
 }

@@ -7,14 +7,14 @@ import { SourceLink } from '@/components/SourceLink';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
-import { asLiteral, asYear, type Displayable } from '@/lib/quantity';
+import { asLiteral, type Displayable } from '@/lib/quantity';
 import type { Source } from '@/lib/source';
 
 interface ReferencesProps {
   assumptions: readonly Displayable[];
   sources: readonly Source[];
   /** The edition of the bundled figures, where the result uses some. */
-  edition?: { year: number; version: string };
+  edition?: { period: Displayable; version: string };
 }
 
 export function Disclaimer(): ReactNode {
@@ -34,8 +34,7 @@ export const References = memo(function References({
 }: ReferencesProps): ReactNode {
   const { t } = useLocalization();
   const editionText =
-    edition &&
-    t('tool.edition', { year: asYear(edition.year), version: asLiteral(edition.version) });
+    edition && t('tool.edition', { year: edition.period, version: asLiteral(edition.version) });
   const uniqueSources = [...new Map(sources.map((source) => [source.url, source])).values()];
   return (
     <>

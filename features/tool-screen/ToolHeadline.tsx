@@ -6,7 +6,8 @@ import { PinnedResult, ResultCard } from '@/components/ResultCard';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
-import { asMessage, type Displayable } from '@/lib/quantity';
+import { formatMagnitude } from '@/lib/number-format/magnitude';
+import { asLiteral, asMessage, getShownValue, type Displayable } from '@/lib/quantity';
 import type { Headline } from '@/tools/framework';
 import { flattenFields, type FormField } from '@/tools/framework/form';
 import { FigurePressContext } from './blocks/FigureRow';
@@ -52,7 +53,7 @@ export function ToolHeadline({
   note,
   onTryExample,
 }: ToolHeadlineProps): ReactNode {
-  const { t } = useLocalization();
+  const { t, locale } = useLocalization();
   const onPress = use(FigurePressContext);
   if (!headline) {
     return (
@@ -75,7 +76,11 @@ export function ToolHeadline({
       </GradientCard>
     );
   }
-  const captions = [headline.caption, note].flatMap((text) => (text ? [t(text)] : []));
+  const value = getShownValue(headline.value);
+  const magnitude = value && formatMagnitude(value, locale);
+  const captions = [magnitude && asLiteral(magnitude), headline.caption, note].flatMap((text) =>
+    text ? [t(text)] : [],
+  );
   const figures = headline.figures?.map(({ label, value }) => ({
     label: t(label),
     value: t(value),

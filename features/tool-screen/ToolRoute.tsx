@@ -1,15 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import * as v from 'valibot';
 import { showToast } from '@/components/Toast';
 import { useLocalization } from '@/context/locale';
 import { AccentProvider } from '@/context/theme';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { useAvailableTools, useIsLocked } from '@/features/tool-picker/useTools';
 import { UpgradeScreen } from '@/features/upgrade/UpgradeScreen';
-import { Decimal } from '@/lib/decimal';
-import { decimalStringSchema } from '@/lib/schemas';
 import { OWN_SCREENS } from './ownScreens';
+import { parseSentValue } from './sentValue';
 import { ToolScreen } from './ToolScreen';
 
 /** `/tools/<id>?value=<decimal>`. Every way into a tool passes through here. */
@@ -24,8 +22,7 @@ export function ToolRoute(): ReactNode {
     const announcePurchase = (): void => showToast({ text: t('upgrade.outcome.success') });
     return <UpgradeScreen featureId={tool.id} onPurchased={announcePurchase} />;
   }
-  const parsedValue = v.is(decimalStringSchema, value) ? new Decimal(value) : undefined;
-  const sentValue = parsedValue?.isFinite() ? parsedValue : undefined;
+  const sentValue = parseSentValue(value);
   const OwnScreen = OWN_SCREENS[tool.id];
   return (
     <AccentProvider key={`${id} ${value}`} accent={tool.accent}>

@@ -125,6 +125,11 @@ describe.each(listRateTables())('[$country] $year', ({ country, year }) => {
     expect(keys.filter((key) => findEnglishMessage(key) === undefined)).toEqual([]);
   });
 
+  test('has each region in the place names', () => {
+    const isUnnamed = ({ id, name }) => findEnglishMessage(`places.${country}.${id}`) !== name;
+    expect(table.regions.filter(isUnnamed).map(({ id }) => id)).toEqual([]);
+  });
+
   test('gives every deduction a label', () => {
     expect(listViolations(({ pay }) => pay.lines.some((line) => !line.label))).toEqual([]);
   });

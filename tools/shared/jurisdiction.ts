@@ -1,6 +1,7 @@
 /** What the jurisdiction fields select, and the local tax lock. */
 import { Decimal, subtract, sum } from '@/lib/decimal';
-import { asLiteral, asMessage, asYear, type Displayable } from '@/lib/quantity';
+import { asMessage, asYear, type Displayable } from '@/lib/quantity';
+import { getPlaceKey } from '@/lib/regions';
 import { calculateTakeHomePay, type PayInput, type RateTable, type TakeHomePay } from '@/lib/tax';
 import { hasLocalTax } from '@/lib/tax/lines';
 import type { TaxRegion } from '@/lib/tax/schema';
@@ -73,7 +74,7 @@ export function describeOlderRegions(
   return [...new Set(regions)].flatMap((region) =>
     region && region.year < table.year
       ? asMessage('pay.notice.olderRegion', {
-          region: asLiteral(region.name),
+          region: getPlaceKey(table.country, region.id),
           regionYear: asYear(region.year),
         })
       : [],

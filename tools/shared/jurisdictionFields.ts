@@ -4,6 +4,7 @@
  */
 import { ZERO } from '@/lib/decimal';
 import { asLiteral } from '@/lib/quantity';
+import { getPlaceKey } from '@/lib/regions';
 import { loadRateTableInForce, type PayInput, type RateTable } from '@/lib/tax';
 import { findRegion, listOptions, resolveOptions } from '@/lib/tax/inputs';
 import type { TaxOption, TaxRegion } from '@/lib/tax/schema';
@@ -89,7 +90,7 @@ export function createAreaFields(
   const regionOptionIds = (region.options ?? []).map((option) => getOptionFieldId(table, option));
   const regionField = choiceField({
     label: table.regionLabel ?? 'tax.region.region',
-    options: table.regions.map(({ id, name }) => ({ id, label: asLiteral(name) })),
+    options: table.regions.map(({ id }) => ({ id, label: getPlaceKey(table.country, id) })),
     default: table.defaultRegion ?? region.id,
     isSearchable: true,
     resets: ['localArea', ...regionOptionIds],

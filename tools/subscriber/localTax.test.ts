@@ -1,3 +1,4 @@
+import { toEnglish } from '@/test-support/english';
 import { calculate, findBlock, getFigure, toDisplayedNumber } from '@/test-support/tools';
 import localTax from './localTax';
 
@@ -15,7 +16,7 @@ test('compares the professional tax of Maharashtra, the statutory 2,500, with no
 
 test('names the place that leaves more, and by how much', () => {
   const { place, amount } = calculate(localTax, INDIA).headline.caption.params;
-  expect([place.value, toDisplayedNumber(amount)]).toEqual(['Delhi', '2500.00']);
+  expect([toEnglish(place), toDisplayedNumber(amount)]).toEqual(['Delhi', '2500.00']);
 });
 
 test('applies an entered rate to its own place only', () => {

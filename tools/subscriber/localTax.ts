@@ -1,5 +1,6 @@
 import { divide, type Decimal } from '@/lib/decimal';
 import { asLiteral, asMessage, asMoney, type Displayable } from '@/lib/quantity';
+import { getPlaceKey } from '@/lib/regions';
 import type { RateTable } from '@/lib/tax';
 import { hasLocalTax } from '@/lib/tax/lines';
 import type { TaxRegion } from '@/lib/tax/schema';
@@ -81,21 +82,18 @@ function createFields(table: RateTable, context: ToolContext): Fields {
   };
 }
 
-function findAreaName({ region, input }: Jurisdiction): string | undefined {
-  return region?.localTaxes?.find(({ areaId }) => areaId === input.localArea)?.name ?? region?.name;
+function describeArea({ table, region, input }: Jurisdiction): Displayable {
+  const area = region?.localTaxes?.find(({ areaId }) => areaId === input.localArea);
+  return area ? asLiteral(area.name) : getPlaceKey(table.country, region?.id ?? '');
 }
 
 /** Places that would share a name are numbered instead. */
 function calculatePlaces(jurisdictions: Jurisdiction[], salary: Decimal): Place[] {
-  const names = jurisdictions.map(findAreaName);
+  const areaIds = jurisdictions.map(({ region, input }) => `${region?.id} ${input.localArea}`);
   return jurisdictions.map((jurisdiction, index) => {
     const pay = calculatePay(jurisdiction, salary);
-    const isNameUnique = names.filter((name) => name === names[index]).length === 1;
-    const name = getItemName(
-      'proTools.localTax.placeNumber',
-      index,
-      isNameUnique ? names[index] : '',
-    );
+    const isUnique = areaIds.filter((areaId) => areaId === areaIds[index]).length === 1;
+    const name = isUnique ? describeArea(jurisdiction) : getPlaceTitle(index);
     return { name, amount: pay.netAnnual, jurisdiction, pay };
   });
 }
@@ -155,7 +153,7 @@ function createAreaView(region: TaxRegion, { jurisdiction, pay }: Place): Schedu
       pay.grossAnnual,
     );
   return {
-    label: asLiteral(region.name),
+    label: getPlaceKey(jurisdiction.table.country, region.id),
     columns: ['pay.field.localArea', 'tax.line.localTax', 'field.netPay'],
     listRows: () =>
       (region.localTaxes ?? [])
@@ -171,13 +169,15 @@ function createAreaView(region: TaxRegion, { jurisdiction, pay }: Place): Schedu
 
 /** One notice for each region that has local taxes, where a place in it has none yet. */
 function listAreaNotices(places: Place[]): NoticeBlock[] {
-  const regionNames = places.flatMap(({ jurisdiction: { region, input }, pay }) =>
-    region?.localTaxes && !input.localArea && pay.localTax.isZero() ? region.name : [],
+  const placeKeys = places.flatMap(({ jurisdiction: { table, region, input }, pay }) =>
+    region?.localTaxes && !input.localArea && pay.localTax.isZero()
+      ? getPlaceKey(table.country, region.id)
+      : [],
   );
-  return [...new Set(regionNames)].map((name) => ({
+  return [...new Set(placeKeys)].map((region) => ({
     type: 'notice',
     tone: 'info',
-    text: asMessage('proTools.localTax.chooseArea', { region: asLiteral(name) }),
+    text: asMessage('proTools.localTax.chooseArea', { region }),
   }));
 }
 

@@ -57,12 +57,14 @@ export function Breakdown({
 
   return (
     <Card title={t(title)} style={styles.card}>
-      <StackedBar
-        segments={parts.map(({ amount }, index) => ({
-          size: Math.max(0, amount.toNumber()),
-          color: getColor(index),
-        }))}
-      />
+      {parts.length > 1 && (
+        <StackedBar
+          segments={parts.map(({ amount }, index) => ({
+            size: Math.max(0, amount.toNumber()),
+            color: getColor(index),
+          }))}
+        />
+      )}
       <View>
         {start && <FigureRow figure={toFigure(start)} marker={renderMarker(start)} />}
         {rows.map((row, index) => (

@@ -1,19 +1,27 @@
 import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Card, Divider } from '@/components/Card';
-import { FitText } from '@/components/FitText';
+import { FitText, estimateTextWidth } from '@/components/FitText';
 import { Icon } from '@/components/Icon';
 import { TONE_ICONS } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { RADII, SPACING } from '@/constants/tokens';
+import { LANGUAGES } from '@/constants/languages';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/tokens';
+import { MIN_FONT_SIZE } from '@/constants/typography';
 import { useLocalization } from '@/context/locale';
 import { createStyles } from '@/context/theme';
 import { getShownValue, type Displayable } from '@/lib/quantity';
 import type { ComparisonBlock, ComparisonRow } from '@/tools/framework';
 import { FigurePressContext } from './FigureRow';
 
-function Row({ row, columns }: { row: ComparisonRow; columns: Displayable[] }): ReactNode {
+interface RowProps {
+  row: ComparisonRow;
+  columns: Displayable[];
+  isStacked: boolean;
+}
+
+function Row({ row, columns, isStacked }: RowProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocalization();
   const onPress = use(FigurePressContext);
@@ -23,7 +31,7 @@ function Row({ row, columns }: { row: ComparisonRow; columns: Displayable[] }): 
       <Text variant="caption" color="muted">
         {t(row.label)}
       </Text>
-      <View style={styles.cells}>
+      <View style={[styles.cells, isStacked && styles.stackedCells]}>
         {row.values.map((value, index) => {
           const isBest = !isTie && (row.bestIndexes?.includes(index) ?? false);
           const label = [
@@ -41,9 +49,23 @@ function Row({ row, columns }: { row: ComparisonRow; columns: Displayable[] }): 
               role={press ? 'button' : 'none'}
               label={label}
               onPress={press}
-              style={[styles.cell, isBest && styles.bestCell]}
+              style={[
+                styles.cell,
+                isStacked ? styles.stackedCell : styles.column,
+                isBest && styles.bestCell,
+              ]}
             >
-              <FitText variant="strong" align="center" color={isBest ? 'success' : 'text'}>
+              {isStacked && (
+                <Text variant="control" color="accent" style={styles.column}>
+                  {t(columns[index] ?? row.label)}
+                </Text>
+              )}
+              <FitText
+                variant="strong"
+                align={isStacked ? 'right' : 'center'}
+                color={isBest ? 'success' : 'text'}
+                style={isStacked && styles.column}
+              >
                 {t(value)}
               </FitText>
               {isBest && (
@@ -67,26 +89,47 @@ function Row({ row, columns }: { row: ComparisonRow; columns: Displayable[] }): 
   );
 }
 
-/** Each label sits above its values, which leaves the whole width to the figures. */
-export function Comparison({
-  block: { title, columns, rows },
-}: {
-  block: ComparisonBlock;
-}): ReactNode {
+/** Whether every word and figure fits its column at the smallest text size. */
+function useFitsColumns({ columns, rows }: ComparisonBlock): boolean {
+  const { t, locale } = useLocalization();
+  const { width, fontScale } = useWindowDimensions();
+  const tableWidth = Math.min(width, MAX_CONTENT_WIDTH) - 4 * SPACING.lg;
+  const columnWidth = tableWidth / columns.length - SPACING.sm;
+  const words = [...columns, ...rows.flatMap(({ values }) => values)].flatMap((text) =>
+    t(text).split(' '),
+  );
+  const { script } = LANGUAGES[locale.language];
+  return words.every(
+    (word) => estimateTextWidth(word, script) * MIN_FONT_SIZE * fontScale <= columnWidth,
+  );
+}
+
+/** Values stand side by side under their label, or one below another where they would not fit. */
+export function Comparison({ block }: { block: ComparisonBlock }): ReactNode {
+  const { title, columns, rows } = block;
+  const isStacked = !useFitsColumns(block);
   const styles = useStyles();
   const { t } = useLocalization();
   return (
     <Card title={t(title)} style={styles.card}>
-      <View aria-hidden style={styles.cells}>
-        {columns.map((column, index) => (
-          <Text key={index} variant="control" color="accent" align="center" style={styles.heading}>
-            {t(column)}
-          </Text>
-        ))}
-      </View>
+      {!isStacked && (
+        <View aria-hidden style={styles.cells}>
+          {columns.map((column, index) => (
+            <Text
+              key={index}
+              variant="control"
+              color="accent"
+              align="center"
+              style={styles.heading}
+            >
+              {t(column)}
+            </Text>
+          ))}
+        </View>
+      )}
       <Divider />
       {rows.map((row, index) => (
-        <Row key={index} row={row} columns={columns} />
+        <Row key={index} row={row} columns={columns} isStacked={isStacked} />
       ))}
     </Card>
   );
@@ -97,7 +140,15 @@ const useStyles = createStyles((colors) => ({
   row: { gap: SPACING.xs },
   cells: { flexDirection: 'row', gap: SPACING.xs },
   heading: { flex: 1, alignSelf: 'flex-end' },
-  cell: { flex: 1, paddingHorizontal: 2, borderRadius: RADII.md, backgroundColor: colors.page },
+  stackedCells: { flexDirection: 'column' },
+  column: { flex: 1 },
+  stackedCell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+  cell: { paddingHorizontal: 2, borderRadius: RADII.md, backgroundColor: colors.page },
   bestCell: { backgroundColor: colors.successTint },
   bestMark: { position: 'absolute', top: -SPACING.xs, right: -2 },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

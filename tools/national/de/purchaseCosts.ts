@@ -1,6 +1,7 @@
 import data from '@/data/national/de/purchaseCosts.json';
 import { toDecimal, type Decimal } from '@/lib/decimal';
 import { asPercent } from '@/lib/quantity';
+import { getPlaceKey } from '@/lib/regions';
 import {
   choiceField,
   defineTool,
@@ -22,7 +23,7 @@ export default defineTool({
       price: moneyField({ label: 'field.purchasePrice', min: '5000', example: '400000' }),
       state: choiceField({
         label: 'tax.region.state',
-        options: STATE_IDS.map((id) => ({ id, label: `places.DE.${id}` })),
+        options: STATE_IDS.map((id) => ({ id, label: getPlaceKey('DE', id) })),
         default: 'NW',
       }),
       agentRate: percentField({

@@ -1,5 +1,6 @@
 /** For national tools that calculate with their country's rate table, or with single lines of it. */
 import { ZERO, subtract, type Decimal } from '@/lib/decimal';
+import { getPlaceKey } from '@/lib/regions';
 import { createScope, type Scope } from '@/lib/rules/scope';
 import {
   calculateTakeHomePay,
@@ -23,7 +24,7 @@ export function createTaxRegionField(table: RateTable): ChoiceField {
   if (!regionLabel || !defaultRegion) throw new RangeError(`Table ${table.country} has no regions`);
   return choiceField({
     label: regionLabel,
-    options: regions.map(({ id }) => ({ id, label: `places.${table.country}.${id}` })),
+    options: regions.map(({ id }) => ({ id, label: getPlaceKey(table.country, id) })),
     default: defaultRegion,
     isSearchable: regions.length > 10,
   });
