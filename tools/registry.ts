@@ -39,7 +39,3 @@ export function listTools(country: string): Tool[] {
       (hasRateTable || !tool.usesRateTable || tool.id === 'take-home-pay'),
   );
 }
-
-export function findTool(id: string, country: string): Tool | undefined {
-  return listTools(country).find((tool) => tool.id === id);
-}

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { listOf, timestampSchema } from '@/lib/schemas';
+import { countBytes } from '@/services/storage/recordFile';
 import type { RecordDefinition } from './definition';
 
-export const MAX_SCENARIO_COUNT = 200;
+const MAX_SCENARIO_COUNT = 200;
+const MAX_SCENARIO_BYTES = 1_000_000;
 
 const toolInputSchema = v.object({
   toolId: v.string(),
@@ -16,6 +18,14 @@ export type ToolInput = v.InferOutput<typeof toolInputSchema>;
 
 /** A tool's inputs, saved under a name. */
 export type Scenario = v.InferOutput<typeof scenarioSchema>;
+
+/** Scenarios of long lists can fill their share of storage before they reach the count. */
+export function fitsScenarioLimits(scenarios: readonly Scenario[]): boolean {
+  return (
+    scenarios.length <= MAX_SCENARIO_COUNT &&
+    countBytes(JSON.stringify(scenarios)) <= MAX_SCENARIO_BYTES
+  );
+}
 
 export const toolInputsRecord: RecordDefinition<readonly ToolInput[]> = {
   schema: listOf(toolInputSchema),

@@ -4,6 +4,9 @@ import { listKeyLabels } from '@/test-support/keys';
 import { NOW, toStorageItems } from '@/test-support/records';
 import { createTestTranslator } from '@/test-support/translator';
 
+/** Long enough for a sheet to open. */
+export const ANIMATION_WAIT_MS = 700;
+
 /** Opens the dev export with `records` stored and the `fakes` switched, and returns helpers that drive it by label. */
 export async function openApp(page, { url = '/', records = {}, fakes = {} } = {}) {
   await page.clock.setSystemTime(NOW);

@@ -1,12 +1,11 @@
 import { test } from '@playwright/test';
-import { openApp } from './app';
+import { ANIMATION_WAIT_MS, openApp } from './app';
 
 const SIZES = { small: { width: 360, height: 640 }, large: { width: 390, height: 844 } };
 const LOCALES = {
   en: { language: 'en', region: 'US', digitStyle: 'latin' },
   hi: { language: 'hi', region: 'IN', digitStyle: 'native' },
 };
-const ANIMATION_WAIT_MS = 700;
 
 const VARIANTS = Object.keys(LOCALES).flatMap((language) =>
   ['day', 'night'].flatMap((mode) => Object.keys(SIZES).map((size) => ({ language, mode, size }))),

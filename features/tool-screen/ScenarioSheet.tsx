@@ -12,7 +12,7 @@ import { showToast } from '@/components/Toast';
 import { SPACING } from '@/constants/tokens';
 import { useDatabase, useRecord, useServices } from '@/context/app';
 import { useLocalization } from '@/context/locale';
-import { MAX_SCENARIO_COUNT, type Scenario } from '@/context/records/tools';
+import { fitsScenarioLimits, type Scenario } from '@/context/records/tools';
 import { toCalendarDate } from '@/lib/dates/calendar';
 import { createId } from '@/lib/ids';
 import { asDate, asLiteral, asMessage, asNumber, type Displayable } from '@/lib/quantity';
@@ -37,20 +37,18 @@ function ScenarioManager({ toolId, entered, onOpen, onClose }: ScenarioSheetProp
 
   const saveScenario = (): void => {
     if (name.trim() === '') return setError('scenario.nameMissing');
-    if (allScenarios.length >= MAX_SCENARIO_COUNT) {
-      return setError(asMessage('scenario.limitReached', { limit: asNumber(MAX_SCENARIO_COUNT) }));
-    }
     const now = clock.getNow();
-    store.setState([
-      {
-        toolId,
-        fields: entered,
-        updatedAt: now.toISOString(),
-        id: createId(now),
-        name: name.trim(),
-      },
-      ...allScenarios,
-    ]);
+    const scenario = {
+      toolId,
+      fields: entered,
+      updatedAt: now.toISOString(),
+      id: createId(now),
+      name: name.trim(),
+    };
+    if (!fitsScenarioLimits([scenario, ...allScenarios])) {
+      return setError(asMessage('scenario.limitReached', { limit: asNumber(allScenarios.length) }));
+    }
+    store.setState([scenario, ...allScenarios]);
     showToast({ text: t('scenario.saved') });
     onClose();
   };

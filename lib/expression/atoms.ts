@@ -18,10 +18,10 @@ const INFIX_WORDS = new Set(['of', 'off', 'as']);
 export const isDigitAtom = (atom = ''): boolean => atom.length === 1 && atom >= '0' && atom <= '9';
 export const isNumeralAtom = (atom = ''): boolean => isDigitAtom(atom) || atom === '.';
 export const isExponentAtom = (atom = ''): boolean => /^e[+-]?\d+$/.test(atom);
-export const isInfixWord = (atom = ''): boolean => INFIX_WORDS.has(atom);
+const isInfixWord = (atom = ''): boolean => INFIX_WORDS.has(atom);
 export const isOperatorAtom = (atom = ''): boolean => /^[-+*/^]$/.test(atom) || isInfixWord(atom);
 
-export function isWordAtom(atom = ''): boolean {
+function isWordAtom(atom = ''): boolean {
   return /^[\p{L}\p{M}_]/u.test(atom) && !isExponentAtom(atom);
 }
 

@@ -1,5 +1,4 @@
 export { formatExpression, getOfWord, localizeAtoms } from './display';
-export type { ExpressionErrorCode } from './errors';
 export {
   MAX_EXPRESSION_LENGTH,
   evaluateCanonical,

@@ -11,7 +11,7 @@ export interface WordReading {
 
 const LETTERS = /[\p{L}\p{M}_\u200c\u200d]+/uy;
 const IDENTIFIER = /[\p{L}\p{M}_\u200c\u200d\d]+/uy;
-const SECOND_WORD = /(?: +|')\p{L}+/uy;
+const SECOND_WORD = /(?: +|['-])\p{L}+/uy;
 const SINGLE_LATIN_LETTER = /^[a-z]$/;
 const MAX_COMPOUND_LENGTH = 24;
 
@@ -42,7 +42,7 @@ function readKeywords(
 ): WordReading | undefined {
   const end = index + word.length;
   for (const suffix of [matchAt(SECOND_WORD, text, end), text[end] === '.' ? '.' : '']) {
-    const keyword = suffix && lexicon.keywords.get(foldWord(word + suffix.replace(/ +/, ' ')));
+    const keyword = suffix && lexicon.keywords.get(foldWord(word + suffix.replace(/ +|-/, ' ')));
     if (keyword) return { keywords: [keyword], length: word.length + suffix.length };
   }
   const foldedWord = foldWord(word);

@@ -4,6 +4,7 @@ import { getCurrencySymbol } from '@/lib/regions';
 import { endsGroup, getNumberFormat, localizeDigits } from './conventions';
 
 const DISPLAY_PRECISION = 10;
+const CERTAIN_PRECISION = 32;
 
 /** Values from 10^-9 up to but excluding 10^15 are shown without an exponent. */
 const MIN_PLAIN_EXPONENT = -9;
@@ -44,8 +45,12 @@ export function formatNumber(value: Decimal, locale: Locale): string {
   return getSign(value) + localizeNumeral(numeral, locale);
 }
 
-export function isRoundedForDisplay(value: Decimal): boolean {
-  return value.precision() > DISPLAY_PRECISION;
+/** The last two of the 34 digits can be rounding error, so 100 ÷ 3 × 3 counts as exactly 100. */
+function isRoundedForDisplay(value: Decimal): boolean {
+  return (
+    value.precision() > DISPLAY_PRECISION &&
+    value.precision(CERTAIN_PRECISION).precision() > DISPLAY_PRECISION
+  );
 }
 
 /** `formatNumber`, with ≈ before a value that it rounds. */

@@ -6,5 +6,4 @@ export {
   formatNumber,
   formatPercent,
   formatResult,
-  isRoundedForDisplay,
 } from './format';

@@ -98,3 +98,11 @@ test('writes wait for a slow one, and only the latest of them is stored', async 
 
   expect(setItem.mock.calls.map(([, text]) => text)).toEqual([encode(1), encode(3)]);
 });
+
+test('a value that Android could not read back is refused, and the stored one stays', async () => {
+  const { write, storage, onProblem } = createFile(encode(1));
+
+  await write('√'.repeat(700_000));
+
+  expect([storage.items.get(KEY), onProblem.mock.calls]).toEqual([encode(1), [['writeFailed']]]);
+});

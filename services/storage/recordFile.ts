@@ -3,7 +3,10 @@ import { dequal } from 'dequal';
 import * as v from 'valibot';
 import type { KeyValueStorage } from './keyValueStorage';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
+
+/** Android can write a value of over 2 MB but cannot read it back. */
+const MAX_RECORD_BYTES = 1_900_000;
 
 /** `unreadable`: the stored record could not be fetched or is from a newer app, so it is left alone. */
 export type StorageProblem = 'unreadable' | 'writeFailed';
@@ -33,6 +36,10 @@ const envelopeSchema = v.pipe(
   v.parseJson(),
   v.object({ version: v.number(), data: v.optional(v.unknown()) }),
 );
+
+export function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
 
 export function createRecordFile<T>(options: RecordFileOptions<T>): RecordFile<T> {
   const { key, schema, storage, getNow, onProblem } = options;
@@ -66,10 +73,10 @@ export function createRecordFile<T>(options: RecordFileOptions<T>): RecordFile<T
       await storage.setItem(`${key}.damaged.${getNow().getTime()}`, damagedText);
       damagedText = undefined;
     }
-    await storage.setItem(
-      key,
-      JSON.stringify({ version: FORMAT_VERSION, data: pendingWrite.data }),
-    );
+    const text = JSON.stringify({ version: FORMAT_VERSION, data: pendingWrite.data });
+    if (countBytes(text) > MAX_RECORD_BYTES)
+      throw new RangeError(`Record "${key}" exceeds ${MAX_RECORD_BYTES} bytes`);
+    await storage.setItem(key, text);
     if (unsavedWrite === pendingWrite) unsavedWrite = undefined;
   }
 

@@ -1,25 +1,26 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Button, IconButton } from '@/components/Button';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/Button';
 import { Divider } from '@/components/Card';
+import { Disclosure } from '@/components/Disclosure';
 import { DateField } from '@/components/fields/DateField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
-import { SPACING, TOUCH_TARGET } from '@/constants/tokens';
+import { SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
-import { asNumber } from '@/lib/quantity';
 import {
   MAX_TEXT_LENGTH,
   type ChoiceField,
-  type ListField,
+  type EnteredValues,
   type NumberField,
 } from '@/tools/framework';
-import { getSiblingPath, removeListItem } from '@/tools/framework/edits';
-import type { FormField } from '@/tools/framework/form';
+import { getSiblingPath } from '@/tools/framework/edits';
+import { flattenFields, type FormField } from '@/tools/framework/form';
 import { ChoiceControl } from './ChoiceControl';
+import { ListControl } from './ListControl';
 import { NumberControl } from './NumberControl';
+import { useCellStyle } from './useCellStyle';
 import type { FormController } from './useFormController';
 
 interface FieldGroupProps {
@@ -31,9 +32,6 @@ interface ControlProps extends FieldGroupProps {
   formField: FormField;
 }
 
-/** The narrowest half-width field at normal text size; narrower ones take a row each. */
-const MIN_HALF_WIDTH = 116;
-
 function isChoice(formField: FormField): formField is FormField<ChoiceField> {
   return formField.field.type === 'choice';
 }
@@ -41,6 +39,18 @@ function isChoice(formField: FormField): formField is FormField<ChoiceField> {
 function isUnitOf(candidate: FormField, { path }: FormField): candidate is FormField<ChoiceField> {
   const unitOf = isChoice(candidate) ? candidate.field.unitOf : undefined;
   return unitOf !== undefined && getSiblingPath(candidate.path, unitOf) === path;
+}
+
+/** A unit choice goes wherever its number field goes. */
+function isAdvanced({ field, path }: FormField, fields: readonly FormField[]): boolean {
+  const ownerPath =
+    field.type === 'choice' && field.unitOf ? getSiblingPath(path, field.unitOf) : path;
+  return fields.find((candidate) => candidate.path === ownerPath)?.field.isAdvanced ?? false;
+}
+
+/** A unit is stored with the first number, so a choice counts only when it is not the default. */
+function isChanged({ field, path, text }: FormField, entered: EnteredValues): boolean {
+  return field.type === 'choice' ? text !== field.default : Boolean(entered[path]);
 }
 
 function SwapButton({ formField, fields, form }: ControlProps): ReactNode {
@@ -62,67 +72,6 @@ function SwapButton({ formField, fields, form }: ControlProps): ReactNode {
       onPress={swap}
       style={styles.swap}
     />
-  );
-}
-
-function ListControl({
-  formField,
-  form,
-}: {
-  formField: FormField<ListField>;
-  form: FormController;
-}): ReactNode {
-  const { t } = useLocalization();
-  const { field, path, items = [], error } = formField;
-  const removeItem = (index: number): void => {
-    form.blur();
-    form.setEntered(removeListItem(form.entered, formField, index));
-  };
-  return (
-    <View style={styles.list}>
-      {!field.getItemTitle && items.length > 0 && <Text variant="heading">{t(field.label)}</Text>}
-      {items.map((itemFields, index) => {
-        const removeButton = items.length > field.minCount && (
-          <IconButton
-            variant="plain"
-            icon="close-circle-outline"
-            iconColor="muted"
-            label={t('form.removeItem', { number: asNumber(index + 1) })}
-            onPress={() => removeItem(index)}
-            style={styles.remove}
-          />
-        );
-        return (
-          <View key={index} style={styles.list}>
-            {index > 0 && <Divider />}
-            {field.getItemTitle && (
-              <View style={styles.itemHeader}>
-                <Text variant="heading" color="accent" style={styles.grow}>
-                  {t(field.getItemTitle(index))}
-                </Text>
-                {removeButton}
-              </View>
-            )}
-            <View style={styles.item}>
-              <View style={styles.grow}>
-                <FieldGroup fields={itemFields} form={form} />
-              </View>
-              {!field.getItemTitle && <View style={styles.removeSlot}>{removeButton}</View>}
-            </View>
-          </View>
-        );
-      })}
-      {error && <Notice tone="error" text={t(error)} />}
-      {items.length < field.maxCount && (
-        <Button
-          variant="tinted"
-          icon="add"
-          label={t(field.addLabel)}
-          onPress={() => form.setText(path, String(items.length + 1))}
-          style={styles.add}
-        />
-      )}
-    </View>
   );
 }
 
@@ -177,26 +126,25 @@ function Control({ formField, fields, form }: ControlProps): ReactNode {
         />
       );
     case 'list':
-      return <ListControl formField={{ ...formField, field }} form={form} />;
+      return (
+        <ListControl
+          formField={{ ...formField, field }}
+          form={form}
+          renderItem={(itemFields) => <FieldGroup fields={itemFields} form={form} />}
+        />
+      );
   }
 }
 
-/** Lays out fields in rows. A unit choice is drawn inside its number field, not on its own. */
-export function FieldGroup({ fields, form }: FieldGroupProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const halfWidth = {
-    flexBasis: '40%',
-    minWidth: Math.min(MIN_HALF_WIDTH * fontScale, 220),
-  } as const;
+/** A unit choice is drawn inside its number field, not on its own. */
+function FieldRows({ fields, form }: FieldGroupProps): ReactNode {
+  const getCellStyle = useCellStyle();
   return (
     <View style={styles.group}>
       {fields
         .filter(({ field }) => field.type !== 'choice' || field.unitOf === undefined)
         .map((formField) => (
-          <View
-            key={formField.path}
-            style={[styles.cell, formField.field.isHalfWidth && halfWidth]}
-          >
+          <View key={formField.path} style={getCellStyle(formField.field)}>
             <SwapButton formField={formField} fields={fields} form={form} />
             <Control formField={formField} fields={fields} form={form} />
           </View>
@@ -205,16 +153,41 @@ export function FieldGroup({ fields, form }: FieldGroupProps): ReactNode {
   );
 }
 
+/** The fields of a form or a list item, with the rare ones under "More options". */
+export function FieldGroup({ fields, form }: FieldGroupProps): ReactNode {
+  const { t } = useLocalization();
+  const advancedFields = fields.filter((formField) => isAdvanced(formField, fields));
+  const allAdvancedFields = flattenFields(advancedFields);
+  return (
+    <View>
+      <FieldRows
+        fields={fields.filter((formField) => !advancedFields.includes(formField))}
+        form={form}
+      />
+      {advancedFields.length > 0 && (
+        <View style={styles.advanced}>
+          <Divider />
+          {/* Values from an earlier visit affect the result, so they are never hidden on opening. */}
+          <Disclosure
+            title={t('form.moreOptions')}
+            isInitiallyOpen={allAdvancedFields.some((formField) =>
+              isChanged(formField, form.entered),
+            )}
+            isForcedOpen={allAdvancedFields.some(
+              ({ path, error, isMissing }) => error ?? (isMissing || path === form.focus?.path),
+            )}
+          >
+            <FieldRows fields={advancedFields} form={form} />
+          </Disclosure>
+        </View>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md + 2 },
-  cell: { flexGrow: 1, flexBasis: '100%', maxWidth: '100%' },
   swap: { alignSelf: 'flex-end', marginTop: -SPACING.sm, marginBottom: -SPACING.lg, zIndex: 1 },
   toggle: { marginVertical: -SPACING.xs },
-  list: { gap: SPACING.sm + 2 },
-  item: { flexDirection: 'row' },
-  itemHeader: { flexDirection: 'row', alignItems: 'center' },
-  grow: { flex: 1 },
-  remove: { marginRight: -SPACING.md },
-  removeSlot: { paddingTop: SPACING.xl },
-  add: { minHeight: TOUCH_TARGET },
+  advanced: { marginTop: SPACING.lg, marginBottom: -SPACING.md },
 });

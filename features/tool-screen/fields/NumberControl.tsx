@@ -6,6 +6,7 @@ import { Stepper } from '@/components/fields/Stepper';
 import { Text } from '@/components/Text';
 import { useLocalization } from '@/context/locale';
 import { add, clamp, round, type Decimal } from '@/lib/decimal';
+import { formatMagnitude } from '@/lib/number-format/magnitude';
 import { asMoney, asNumber, asPercent, type Quantity } from '@/lib/quantity';
 import { getCurrencySymbol } from '@/lib/regions';
 import type { NumberField } from '@/tools/framework';
@@ -40,7 +41,11 @@ export function NumberControl({ formField, form, unitSelect }: NumberControlProp
   // An expression, or a number with more places than the field keeps, shows the value in use.
   const showsValue =
     text !== '' && text !== '-' && !error && !(/^-?\d+\.?\d*$/.test(text) && value.eq(text));
-  const hint = showsValue ? `= ${t(asNumber(value))}` : field.hint && t(field.hint);
+  const magnitude =
+    field.format === 'money' && isFocused ? formatMagnitude(value, locale) : undefined;
+  const hint = showsValue
+    ? `= ${t(asNumber(value))}`
+    : (magnitude ?? (field.hint && t(field.hint)));
   const unit = field.unit
     ? t(field.unit)
     : field.format === 'percent' && !unitSelect && PERCENT_SIGN;

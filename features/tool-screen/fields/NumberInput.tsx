@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { ExpressionText, getCursorActions } from '@/components/ExpressionText';
 import { usePaste } from '@/components/hooks/usePaste';
-import { Text } from '@/components/Text';
 import { SPACING, TOUCH_TARGET } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
 import { createStyles } from '@/context/theme';
 import { localizeAtoms } from '@/lib/expression';
 import { joinAtoms } from '@/lib/expression/atoms';
-import { asNumber } from '@/lib/quantity';
 import type { NumberField } from '@/tools/framework';
 import type { FormField } from '@/tools/framework/form';
 import { getFieldDraft, type FormController } from './useFormController';
@@ -47,19 +45,13 @@ export function NumberInput({
       onLongPress={paste}
       style={[styles.input, field.hasStepper && styles.centredInput]}
     >
-      {text === '' && !focus && field.isOptional ? (
-        <Text variant="title" color="muted">
-          {t(asNumber(0))}
-        </Text>
-      ) : (
-        <ExpressionText
-          variant="title"
-          draft={draft}
-          hasCaret={focus !== undefined}
-          onMoveCursor={moveCursor}
-          style={isSelected && styles.selection}
-        />
-      )}
+      <ExpressionText
+        variant="title"
+        draft={draft}
+        hasCaret={focus !== undefined}
+        onMoveCursor={moveCursor}
+        style={isSelected && styles.selection}
+      />
     </Pressable>
   );
 }
