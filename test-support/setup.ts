@@ -11,3 +11,9 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({}
 require('expo-router/testing-library');
 jest.dontMock('react-native-reanimated');
 require('react-native-reanimated').setUpTests();
+
+// The test renderer has no native views, so every sheet that scrolls would print this warning.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") warn(message, ...details);
+};

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { ALL_TOOLS } from './registry';
 
-/** The project files that `code` loads in a new process. Jest does not expose its module cache. */
+/** The project files that `code` loads in a new process. */
 function listLoadedFiles(code) {
   const script = `${code}; console.log(JSON.stringify(Object.keys(require.cache)))`;
   const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--eval', script]);
@@ -28,7 +28,7 @@ test('listing the tools loads no definition and no rate table', () => {
 });
 
 test('opening a tool loads its definition', () => {
-  const files = listLoadedFiles("require('./tools/registry.ts').findTool('tip', 'US').load()");
+  const files = listLoadedFiles("require('./tools/registry.ts').listTools('US')[0].load()");
 
   expect(files.filter(isDefinitionOrFigures)).toContain('tools/everyday/tip.ts');
 });
