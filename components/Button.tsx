@@ -16,18 +16,23 @@ const CONTENT_COLORS = {
   onFill: 'onFill',
 } as const;
 
+const FIXED_SPACE_FONT_SCALE = 1.3;
+
 type ButtonVariant = keyof typeof CONTENT_COLORS;
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: ButtonVariant;
   icon?: IconName;
   isBusy?: boolean;
+  /** True on a screen that does not scroll, where large system text would push the keypad out. */
+  hasFixedSpace?: boolean;
 }
 
 export function Button({
   variant = 'solid',
   icon,
   isBusy,
+  hasFixedSpace,
   style,
   ...props
 }: ButtonProps): ReactNode {
@@ -51,6 +56,7 @@ export function Button({
         variant={isFilled ? 'strong' : 'control'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={hasFixedSpace ? FIXED_SPACE_FONT_SCALE : undefined}
         style={styles.label}
       >
         {props.label}

@@ -4,6 +4,7 @@ import type { IconName } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/tokens';
 import { createStyles } from '@/context/theme';
 import { Icon } from './Icon';
+import { ScreenScrollView } from './Screen';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -34,6 +35,15 @@ export function EmptyState({ icon, title, hint, children }: EmptyStateProps): Re
   );
 }
 
+/** An empty state that fills a screen, and scrolls when large text makes it taller. */
+export function EmptyScreen(props: EmptyStateProps): ReactNode {
+  return (
+    <ScreenScrollView contentContainerStyle={useStyles().screen}>
+      <EmptyState {...props} />
+    </ScreenScrollView>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
   container: {
     flexGrow: 1,
@@ -42,6 +52,7 @@ const useStyles = createStyles((colors) => ({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
+  screen: { flexGrow: 1, paddingHorizontal: 0 },
   halo: {
     padding: SPACING.md,
     marginBottom: SPACING.sm,

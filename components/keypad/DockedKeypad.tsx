@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,7 +41,8 @@ export const DockedKeypad = memo(function DockedKeypad({
   const { t, locale } = useLocalization();
   const { bottom } = useSafeAreaInsets();
   const size = { height: useIsCompact() ? TOUCH_TARGET : 48, fontSize: 22 };
-  useBackButton(true, onHide);
+  // The keypad stays mounted under a screen that is opened on top of its own.
+  useBackButton(useIsFocused(), onHide);
 
   const renderKey = (key: EditKey | 'hide' | 'action'): ReactNode => {
     if (key === 'hide') {

@@ -1,8 +1,10 @@
 import { createToolInputs } from '@/test-support/records';
+import { ANIMATION_WAIT_MS } from '../support/app';
 import { defineScene } from '../support/scenes';
 
 const searchTools = (query) => async (app) => {
   await app.press('calculator.tools');
+  await app.page.waitForTimeout(ANIMATION_WAIT_MS);
   await app.findControl(app.t('picker.search')).fill(query);
 };
 const loan = {

@@ -1,15 +1,21 @@
 import { test } from '@playwright/test';
 import { ANIMATION_WAIT_MS, openApp } from './app';
 
-const SIZES = { small: { width: 360, height: 640 }, large: { width: 390, height: 844 } };
+const SIZES = {
+  small: { width: 360, height: 640 },
+  large: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+};
 const LOCALES = {
   en: { language: 'en', region: 'US', digitStyle: 'latin' },
   hi: { language: 'hi', region: 'IN', digitStyle: 'native' },
 };
 
-const VARIANTS = Object.keys(LOCALES).flatMap((language) =>
-  ['day', 'night'].flatMap((mode) => Object.keys(SIZES).map((size) => ({ language, mode, size }))),
+const PHONE_VARIANTS = Object.keys(LOCALES).flatMap((language) =>
+  ['day', 'night'].flatMap((mode) => ['small', 'large'].map((size) => ({ language, mode, size }))),
 );
+
+const VARIANTS = [...PHONE_VARIANTS, { language: 'en', mode: 'day', size: 'tablet' }];
 
 /**
  * Renders one state of a screen in every variant, to screenshots/<language>-<mode>-<size>/<name>.png.

@@ -1,6 +1,6 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { selectionAsync } from 'expo-haptics';
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import {
   fireOnControl,
   launchApp,
@@ -186,4 +186,17 @@ describe('a phrase on the system keyboard', () => {
     await fireOnControl('Calculation', 'changeText', '1'.repeat(501));
     expect(screen.getByText('Use at most 500 characters and 50 nested brackets')).toBeOnTheScreen();
   });
+});
+
+test('200 key presses in one burst are all entered, in order', async () => {
+  const services = await launchApp();
+  const digits = Array.from({ length: 200 }, (_, index) => String(1 + ((index * 7) % 9)));
+  const keys = Object.fromEntries(
+    [...'123456789'].map((digit) => [digit, screen.getByLabelText(digit)]),
+  );
+
+  act(() => digits.forEach((digit) => fireEvent.press(keys[digit])));
+  await settleApp();
+
+  expect(readStoredRecord(services, 'inputLine').draft.atoms).toEqual(digits);
 });

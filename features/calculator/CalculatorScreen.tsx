@@ -44,6 +44,7 @@ export function CalculatorScreen(): ReactNode {
           </View>
           <Button
             variant="tinted"
+            hasFixedSpace
             icon="apps-outline"
             label={toolsLabel}
             onPress={() => setPicker({})}

@@ -75,6 +75,7 @@ export function Display({
         <View style={styles.hint}>{hasMagnitudeWords(locale) && <MagnitudeHint />}</View>
         <Button
           variant="onFill"
+          hasFixedSpace
           icon="arrow-redo-outline"
           label={t('tool.sendToTool')}
           onPress={sendToTool}

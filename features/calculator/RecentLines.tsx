@@ -8,8 +8,10 @@ import { MOTION_MS, SPACING, TOUCH_TARGET } from '@/constants/tokens';
 import { useRecord } from '@/context/app';
 import { useLocalization } from '@/context/locale';
 import { describeEntry, formatEntry } from '@/features/tape/entryText';
+import { formatExpression } from '@/lib/expression';
+import { getExampleExpression } from '@/lib/expression/wordOrder';
+import { asLiteral } from '@/lib/quantity';
 import type { TapeEntry } from '@/lib/tape';
-import { getExamplePhrase } from './examplePhrase';
 
 const LINE_HEIGHT = 30;
 const ENTRY_ANIMATION = FadeInDown.duration(MOTION_MS.entry);
@@ -66,7 +68,9 @@ export const RecentLines = memo(function RecentLines(): ReactNode {
             numberOfLines={lineCount}
             style={styles.hint}
           >
-            {t('calculator.hint', { example: getExamplePhrase(locale) })}
+            {t('calculator.hint', {
+              example: asLiteral(formatExpression(getExampleExpression(locale), locale)),
+            })}
           </Text>
         )
       )}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Backdrop } from '@/components/Backdrop';
 import { GradientCard } from '@/components/Card';
+import { FitText } from '@/components/FitText';
 import { Icon } from '@/components/Icon';
 import { ProBadge } from '@/components/ProBadge';
-import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { BackdropId } from '@/constants/themes';
 import { RADII, SPACING } from '@/constants/tokens';
@@ -76,9 +76,9 @@ export function LookPreview({
           )}
         </View>
       </View>
-      <Text variant="small" align="center" color={isSelected ? 'accent' : 'muted'}>
+      <FitText variant="small" align="center" color={isSelected ? 'accent' : 'muted'}>
         {label}
-      </Text>
+      </FitText>
     </Touchable>
   );
 }

@@ -4,12 +4,15 @@ import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { ToastHost, showToast } from '@/components/Toast';
-import { useDatabase } from '@/context/app';
+import { useDatabase, useRecord } from '@/context/app';
 import { useLocalization } from '@/context/locale';
 import { useTheme } from '@/context/theme';
+
+const COLOR_SCHEMES = { day: 'light', night: 'dark' } as const;
 
 function StorageProblemNotifier(): null {
   const { t } = useLocalization();
@@ -28,6 +31,11 @@ export function AppShell(): ReactNode {
   useEffect(() => {
     void setBackgroundColorAsync(colors.page);
   }, [colors.page]);
+  // Native dialogs and pickers follow the app's mode. React Native for Web has no such setting.
+  const isSystemMode = useRecord('settings', (settings) => settings.mode === 'system');
+  useEffect(() => {
+    Appearance.setColorScheme?.(isSystemMode ? 'unspecified' : COLOR_SCHEMES[mode]);
+  }, [isSystemMode, mode]);
   useEffect(() => {
     void hideAsync();
   }, []);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyScreen } from '@/components/EmptyState';
 import { Page } from '@/components/Screen';
 import { useLocalization } from '@/context/locale';
 
@@ -10,7 +10,7 @@ export function NotFoundScreen(): ReactNode {
   const { t } = useLocalization();
   return (
     <Page>
-      <EmptyState
+      <EmptyScreen
         icon="compass-outline"
         title={t('shell.notFound.title')}
         hint={t('shell.notFound.hint')}
@@ -20,7 +20,7 @@ export function NotFoundScreen(): ReactNode {
           label={t('shell.openCalculator')}
           onPress={() => router.dismissTo('/')}
         />
-      </EmptyState>
+      </EmptyScreen>
     </Page>
   );
 }

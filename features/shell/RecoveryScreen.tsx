@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyScreen } from '@/components/EmptyState';
 import { Page } from '@/components/Screen';
 import { useLocalization } from '@/context/locale';
 
@@ -14,13 +14,13 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
   }, []);
   return (
     <Page>
-      <EmptyState
+      <EmptyScreen
         icon="construct-outline"
         title={t('shell.recovery.title')}
         hint={t('shell.recovery.hint')}
       >
         <Button icon="refresh" label={t('common.tryAgain')} onPress={() => void retry()} />
-      </EmptyState>
+      </EmptyScreen>
     </Page>
   );
 }

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button, IconButton } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyScreen } from '@/components/EmptyState';
+import { useBackButton } from '@/components/hooks/useBackButton';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useStableCallback } from '@/components/hooks/useStableCallback';
 import { DockedKeypad } from '@/components/keypad/DockedKeypad';
@@ -34,6 +35,8 @@ export function TapeScreen(): ReactNode {
   const closeSheet = (): void => setSheet(undefined);
 
   const cancelEdit = useStableCallback(() => confirmDiscard(discardEdit));
+  // The keypad handles the back button, except while the note has replaced it.
+  useBackButton(edit?.isTypingNote ?? false, cancelEdit);
   const deleteEntry = useStableCallback((entryId: string) => {
     if (entryId === edit?.entryId) discardEdit();
     else saveEdit();
@@ -86,13 +89,13 @@ export function TapeScreen(): ReactNode {
       {entries.length > 0 ? (
         <TapeList entries={entries} editedId={edit?.entryId} renderEntry={renderEntry} />
       ) : (
-        <EmptyState icon="receipt-outline" title={t('tape.empty')} hint={t('tape.emptyHint')}>
+        <EmptyScreen icon="receipt-outline" title={t('tape.empty')} hint={t('tape.emptyHint')}>
           <Button
             icon="calculator-outline"
             label={t('shell.openCalculator')}
             onPress={() => router.dismissTo('/')}
           />
-        </EmptyState>
+        </EmptyScreen>
       )}
       {edit && !edit.isTypingNote && (
         <DockedKeypad

@@ -1,5 +1,6 @@
 import { Decimal } from '@/lib/decimal';
 import { formatExpression } from '@/lib/expression';
+import { orderPhrase } from '@/lib/expression/wordOrder';
 import type { Locale } from '@/lib/locale';
 import { formatResult } from '@/lib/number-format';
 import type { TapeEntry } from '@/lib/tape';
@@ -12,7 +13,10 @@ export function formatEntry(
   locale: Locale,
 ): { expression: string; result: string } {
   return {
-    expression: formatExpression(entry.expression.replace(LONG_FRACTION, '$1…'), locale),
+    expression: formatExpression(
+      orderPhrase(entry.expression, locale).replace(LONG_FRACTION, '$1…'),
+      locale,
+    ),
     result: formatResult(new Decimal(entry.result), locale),
   };
 }

@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/tokens';
 import { useSubscription } from '@/context/entitlement';
 import { useLocalization } from '@/context/locale';
+import { localizeDigits } from '@/lib/number-format';
 import { asCount, asLiteral } from '@/lib/quantity';
 import type { Plan, PlanId } from '@/services/billing/billingService';
 import { PlanOptions, PlansPlaceholder } from './PlanOptions';
@@ -34,10 +35,10 @@ function StoreUnavailable({ onRetry }: { onRetry: () => void }): ReactNode {
 }
 
 function RenewalTerms({ plan: { id, price, trial } }: { plan: Plan }): ReactNode {
-  const { t } = useLocalization();
+  const { t, locale } = useLocalization();
   const renewalKey = trial ? `upgrade.plan.${id}.renewalAfterTrial` : `upgrade.plan.${id}.renewal`;
   const sentences = [
-    t(renewalKey, { price: asLiteral(price) }),
+    t(renewalKey, { price: asLiteral(localizeDigits(price, locale)) }),
     t(trial ? 'upgrade.cancelTrial' : 'upgrade.cancelAnyTime'),
     t('upgrade.staysFree'),
   ];

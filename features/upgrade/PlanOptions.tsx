@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { RADII, SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
 import { createStyles, useTheme } from '@/context/theme';
+import { localizeDigits } from '@/lib/number-format';
 import type { Plan, PlanId } from '@/services/billing/billingService';
 
 const PLAN_MIN_HEIGHT = 96;
@@ -26,10 +27,11 @@ export function PlanOptions({
   onSelect,
 }: PlanOptionsProps): ReactNode {
   const styles = useStyles();
-  const { t } = useLocalization();
+  const { t, locale } = useLocalization();
   return (
     <View role="radiogroup" aria-label={t('upgrade.plans')} style={styles.row}>
-      {plans.map(({ id, price }) => {
+      {plans.map(({ id, price: storePrice }) => {
+        const price = localizeDigits(storePrice, locale);
         const isSelected = id === selectedId;
         const name = t(`upgrade.plan.${id}.name`);
         const period = t(`upgrade.plan.${id}.period`);
@@ -44,7 +46,7 @@ export function PlanOptions({
             style={[styles.card, styles.plan, isSelected && styles.selectedPlan]}
           >
             <View style={styles.nameRow}>
-              <Text variant="strong" style={styles.name}>
+              <Text variant="strong" maxFontSizeMultiplier={1.5} style={styles.name}>
                 {name}
               </Text>
               <Icon

@@ -9,6 +9,7 @@ export const Decimal = BigNumber.clone({
   RANGE: MAX_EXPONENT,
   ROUNDING_MODE: BigNumber.ROUND_HALF_UP,
 });
+// eslint-disable-next-line @typescript-eslint/no-redeclare -- a constructor and its instance type
 export type Decimal = BigNumber;
 
 /** A `number` here is a count or a literal constant, never the result of float arithmetic. */

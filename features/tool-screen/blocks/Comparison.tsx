@@ -1,19 +1,18 @@
 import { use, type ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { Card, Divider } from '@/components/Card';
-import { FitText, estimateTextWidth } from '@/components/FitText';
+import { FitText } from '@/components/FitText';
 import { Icon } from '@/components/Icon';
 import { TONE_ICONS } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { LANGUAGES } from '@/constants/languages';
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/tokens';
-import { MIN_FONT_SIZE } from '@/constants/typography';
+import { RADII, SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
 import { createStyles } from '@/context/theme';
 import { getShownValue, type Displayable } from '@/lib/quantity';
 import type { ComparisonBlock, ComparisonRow } from '@/tools/framework';
 import { FigurePressContext } from './FigureRow';
+import { useFitsColumns } from './useFitsColumns';
 
 interface RowProps {
   row: ComparisonRow;
@@ -89,25 +88,14 @@ function Row({ row, columns, isStacked }: RowProps): ReactNode {
   );
 }
 
-/** Whether every word and figure fits its column at the smallest text size. */
-function useFitsColumns({ columns, rows }: ComparisonBlock): boolean {
-  const { t, locale } = useLocalization();
-  const { width, fontScale } = useWindowDimensions();
-  const tableWidth = Math.min(width, MAX_CONTENT_WIDTH) - 4 * SPACING.lg;
-  const columnWidth = tableWidth / columns.length - SPACING.sm;
-  const words = [...columns, ...rows.flatMap(({ values }) => values)].flatMap((text) =>
-    t(text).split(' '),
-  );
-  const { script } = LANGUAGES[locale.language];
-  return words.every(
-    (word) => estimateTextWidth(word, script) * MIN_FONT_SIZE * fontScale <= columnWidth,
-  );
-}
-
 /** Values stand side by side under their label, or one below another where they would not fit. */
 export function Comparison({ block }: { block: ComparisonBlock }): ReactNode {
   const { title, columns, rows } = block;
-  const isStacked = !useFitsColumns(block);
+  const isStacked = !useFitsColumns(
+    [...columns, ...rows.flatMap(({ values }) => values)],
+    columns.length,
+    4 * SPACING.lg + columns.length * SPACING.sm,
+  );
   const styles = useStyles();
   const { t } = useLocalization();
   return (

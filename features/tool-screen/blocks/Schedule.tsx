@@ -12,6 +12,10 @@ import { useLocalization } from '@/context/locale';
 import { createStyles } from '@/context/theme';
 import type { Displayable } from '@/lib/quantity';
 import type { ScheduleBlock } from '@/tools/framework';
+import { useFitsColumns } from './useFitsColumns';
+
+/** The period column's width as a share of an amount column's. */
+const PERIOD_SHARE = 0.55;
 
 function ScheduleTable({ block: { title, views } }: { block: ScheduleBlock }): ReactNode {
   const styles = useStyles();
@@ -22,6 +26,21 @@ function ScheduleTable({ block: { title, views } }: { block: ScheduleBlock }): R
   const rows = useMemo(() => view?.listRows() ?? [], [view]);
   const columns = view?.columns.map((column) => t(column)) ?? [];
 
+  // Amounts rise or fall steadily, so the widest are in the first or the last row.
+  const widestCells = [view?.columns, rows[0], rows.at(-1)].flatMap((row) => row?.slice(1) ?? []);
+  const isStacked = !useFitsColumns(widestCells, columns.length - 1 + PERIOD_SHARE, 2 * SPACING.lg);
+
+  const renderLines = (texts: string[]): ReactNode =>
+    texts.map((text, index) => (
+      <View key={index} style={styles.line}>
+        <Text variant="caption" color={index === 0 ? 'accent' : 'muted'}>
+          {columns[index]}
+        </Text>
+        <Text variant="control" color={index === 0 ? 'accent' : 'text'}>
+          {text}
+        </Text>
+      </View>
+    ));
   const renderCells = (texts: string[], color: 'text' | 'muted'): ReactNode =>
     texts.map((text, index) => (
       <Text
@@ -40,9 +59,9 @@ function ScheduleTable({ block: { title, views } }: { block: ScheduleBlock }): R
       <View
         accessible
         aria-label={texts.map((text, column) => `${columns[column]} ${text}`).join(', ')}
-        style={[styles.row, index % 2 === 0 && styles.stripedRow]}
+        style={[isStacked ? styles.stackedRow : styles.row, index % 2 === 0 && styles.stripedRow]}
       >
-        {renderCells(texts, 'text')}
+        {isStacked ? renderLines(texts) : renderCells(texts, 'text')}
       </View>
     );
   };
@@ -58,9 +77,11 @@ function ScheduleTable({ block: { title, views } }: { block: ScheduleBlock }): R
             onSelect={setViewId}
           />
         )}
-        <View aria-hidden style={styles.row}>
-          {renderCells(columns, 'muted')}
-        </View>
+        {!isStacked && (
+          <View aria-hidden style={styles.row}>
+            {renderCells(columns, 'muted')}
+          </View>
+        )}
       </View>
       <BottomSheetFlatList
         key={viewId}
@@ -101,7 +122,14 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.md,
   },
+  stackedRow: { padding: SPACING.sm, borderRadius: RADII.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
   stripedRow: { backgroundColor: colors.card },
-  periodCell: { flex: 0.55 },
+  periodCell: { flex: PERIOD_SHARE },
   cell: { flex: 1 },
 }));
