@@ -23,6 +23,7 @@ export default defineConfig({
     port,
   },
   projects: [
+    { name: 'timings', testDir: 'e2e/timings', testMatch: '*.timings.ts' },
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.scenes.ts' },
   ],

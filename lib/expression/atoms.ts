@@ -46,6 +46,8 @@ export function splitAtoms(text: string, locale?: Locale, variables?: VariableNa
 
 export function needsSpaceBetween(left: string | undefined, right: string): boolean {
   if (left === undefined || left === SEPARATOR || right === SEPARATOR) return false;
+  // Digits and symbols sort before the letters, and most neighbours are two of those.
+  if (left < 'A' && right < 'A') return false;
   if (isInfixWord(left) || isInfixWord(right)) return true;
   const isAlphanumeric = (atom: string): boolean =>
     isWordAtom(atom) || isNumeralAtom(atom) || isExponentAtom(atom);

@@ -41,6 +41,7 @@ function findGroupEnds(atoms: readonly string[], locale: Locale): Set<number> {
 export function localizeAtoms(atoms: readonly string[], locale: Locale): string[] {
   const { decimal, group } = getNumberFormat(locale);
   const { displayWords } = getLexicon(locale);
+  const digits = localizeDigits('0123456789', locale);
   const groupEnds = findGroupEnds(atoms, locale);
   return atoms.map((atom, index) => {
     const previous = atoms[index - 1];
@@ -48,11 +49,12 @@ export function localizeAtoms(atoms: readonly string[], locale: Locale): string[
       const symbol = OPERATOR_SYMBOLS[atom] as string;
       return isOperandEnd(previous) || symbol !== '−' ? ` ${symbol} ` : symbol;
     }
+    if (isDigitAtom(atom)) {
+      const space = needsSpaceBetween(previous, atom) ? ' ' : '';
+      return space + digits.charAt(Number(atom)) + (groupEnds.has(index) ? group : '');
+    }
     if (isExponentAtom(atom)) return localizeDigits(atom, locale);
-    let text = displayWords.get(atom) ?? atom.replaceAll('"', '');
-    if (atom === '.') text = decimal;
-    if (isDigitAtom(atom))
-      text = localizeDigits(atom, locale) + (groupEnds.has(index) ? group : '');
+    const text = atom === '.' ? decimal : (displayWords.get(atom) ?? atom.replaceAll('"', ''));
     const isSuffix = text.startsWith("'");
     return needsSpaceBetween(previous, atom) && !isSuffix ? ` ${text}` : text;
   });

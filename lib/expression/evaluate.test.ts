@@ -225,3 +225,14 @@ describe.each(LOCALES_BY_LANGUAGE)('%s in every region', (_, locales) => {
     }
   });
 });
+
+// The costliest inputs that fuzzing found; expected values are from Python's decimal module.
+test.each([
+  ['0.9999999999^999999999', '0.9048374181'],
+  ['1.000000001^999999999', '2.718281824'],
+  ['1e6000^0.123456789', '5.504704368e+740'],
+  [`${'√'.repeat(499)}2`, '1'],
+])('the extreme power %# has a value', (input, expected) => {
+  const locale = { language: 'en', region: 'US', digitStyle: 'latin' };
+  expect(evaluateExpression(input, locale).value.precision(10).toString()).toBe(expected);
+});

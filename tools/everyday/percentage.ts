@@ -132,8 +132,8 @@ export default defineTool({
     }),
     part: createValueField('everydayMeasures.percentage.part', '42', ['share']),
     whole: createValueField('everydayMeasures.percentage.whole', '60', ['share']),
-    before: createValueField('everydayMeasures.from', '80', ['change']),
-    after: createValueField('everydayMeasures.to', '92', ['change']),
+    before: createValueField('everydayMeasures.percentage.oldValue', '80', ['change']),
+    after: createValueField('everydayMeasures.percentage.newValue', '92', ['change']),
   }),
 
   calculateResult(inputs): ToolResult | FieldConflict {
