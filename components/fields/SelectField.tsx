@@ -124,6 +124,7 @@ export function SelectField({
 
 const styles = StyleSheet.create({
   value: {
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

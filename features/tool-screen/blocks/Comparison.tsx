@@ -138,7 +138,7 @@ const useStyles = createStyles((colors) => ({
   },
   cell: { paddingHorizontal: 2, borderRadius: RADII.md, backgroundColor: colors.page },
   bestCell: { backgroundColor: colors.successTint },
-  bestMark: { position: 'absolute', top: -SPACING.xs, right: -2 },
+  bestMark: { position: 'absolute', top: -SPACING.xs, right: 0 },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   statusText: { flex: 1 },
 }));
