@@ -1,7 +1,7 @@
 /** End-of-service pay that accrues at a rate per year of service, as in the Gulf states. */
 import { addDays, type CalendarSpan } from '@/lib/dates/calendar';
-import { multiply, roundMoney, type Decimal } from '@/lib/decimal';
-import { asCount, asMessage, asNumber } from '@/lib/quantity';
+import { multiply, round, roundMoney, type Decimal } from '@/lib/decimal';
+import { asCount, asMessage } from '@/lib/quantity';
 import { sliceByBrackets } from '@/lib/rules/brackets';
 import type { Bracket } from '@/lib/rules/rule';
 import { integerField, type BreakdownRow, type FieldConflict } from '@/tools/framework';
@@ -49,7 +49,7 @@ export function listAccrualRows(
     label: upTo
       ? asMessage('result.upTo', { value: asCount('common.years', upTo) })
       : asMessage('result.above', { value: asCount('common.years', from) }),
-    detail: asMessage('result.valueWithUnit', { value: asNumber(portion, 2), unit: 'unit.years' }),
+    detail: asCount('common.years', round(portion, 2)),
     amount: roundMoney(multiply(amount, unitPay)),
   }));
 }
