@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import NativeToast, { type ToastConfig } from 'react-native-toast-message';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/tokens';
@@ -38,14 +38,15 @@ function ToastCard({ text, tone = 'success', action }: ToastContent): ReactNode 
     hideToast();
     action?.onPress();
   };
+  // The toast covers the header's buttons, so a tap dismisses it.
   return (
-    <View style={styles.card}>
+    <Pressable accessible={false} tabIndex={-1} onPress={hideToast} style={styles.card}>
       <Icon name={TONE_ICONS[tone]} color={tone} />
       <Text variant="strong" style={styles.text}>
         {text}
       </Text>
       {action && <Button variant="plain" label={action.label} onPress={runAction} />}
-    </View>
+    </Pressable>
   );
 }
 

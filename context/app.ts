@@ -1,4 +1,5 @@
-import { createContext, use, type Context } from 'react';
+import { createContext, use, useSyncExternalStore, type Context } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { toCalendarDate } from '@/lib/dates/calendar';
 import type { Services } from '@/services';
@@ -37,7 +38,13 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   return (changes) => settings.setState({ ...settings.getState(), ...changes });
 }
 
-/** YYYY-MM-DD in the device's time zone, as of this render. */
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** YYYY-MM-DD in the device's time zone, read on each render and on return to the foreground. */
 export function useToday(): string {
-  return toCalendarDate(useServices().clock.getNow());
+  const { clock } = useServices();
+  return useSyncExternalStore(subscribeToAppState, () => toCalendarDate(clock.getNow()));
 }

@@ -68,10 +68,13 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useEffect(() => {
+    const modal = modalRef.current;
     isMountedRef.current = true;
-    modalRef.current?.present();
+    modal?.present();
     return () => {
       isMountedRef.current = false;
+      // Unmounting alone leaves a sheet open if its opening animation has not started yet.
+      modal?.dismiss();
     };
   }, []);
   useBackButton(true, onClose);

@@ -69,6 +69,8 @@ export function WizardStep({
   const [hasTriedToContinue, setHasTriedToContinue] = useState(false);
   const shownFields = hasTriedToContinue ? flagUnanswered(fields) : fields;
   const form = useFormController(shownFields, entered, setEntered);
+  // A switch after the numbers is still to be answered, so the keypad must not skip it.
+  const endsWithNumber = fields.at(-1)?.field.type === 'number';
 
   const submitStep = (): void => {
     const incompleteField = fields.find(isIncomplete);
@@ -79,7 +81,7 @@ export function WizardStep({
 
   return (
     <>
-      <FormScrollView form={form}>
+      <FormScrollView form={form} onSubmit={endsWithNumber ? submitStep : undefined}>
         <StepHeader step={step} />
         {step === 'state' ? <StateCard form={form} /> : <FormCard form={form} />}
         {step === 'state' && <Notice tone="success" text={t('benefits.privacy')} />}

@@ -47,6 +47,16 @@ describe('the wizard', () => {
     expect(getProgram('eitc')).toHaveTextContent(/About \$2,870 a year/);
   });
 
+  test('the keypad leads from the last age to the next step', async () => {
+    await openFinder({ state: 'OH' });
+    await press('Next');
+    await enterNumber('Your age', '30');
+
+    await press('Next');
+
+    expect(screen.getByText('Step 3 of 5')).toBeOnTheScreen();
+  });
+
   test('does not continue without a state', async () => {
     await openFinder();
 

@@ -52,6 +52,12 @@ test('the money tools follow the chosen country', async () => {
 });
 
 describe('search', () => {
+  test('finds Markets by its weather', async () => {
+    await openPicker();
+    await search('weather');
+    expect(screen.getByLabelText('Markets')).toBeOnTheScreen();
+  });
+
   test.each([
     ['EMI', 'loan'],
     ['gst', 'sales-tax'],

@@ -33,6 +33,8 @@ function ToolCatalog({ value, onClose }: ToolPickerProps): ReactNode {
   const tools = useAvailableTools();
   const [query, setQuery] = useState('');
   const matches = useToolSearch(tools, query);
+  // Markets has no field to receive a value.
+  const showsMarkets = !value && (matches?.hasMarkets ?? true);
   // The long list lies below the fold, so it follows the sheet's first frame.
   const hasRenderedOnce = useDeferredValue(true, false);
   const openTool = useOpenTool();
@@ -55,16 +57,16 @@ function ToolCatalog({ value, onClose }: ToolPickerProps): ReactNode {
         {!matches && (
           <ToolGrid tools={tools.filter((tool) => tool.group === 'everyday')} onOpen={onOpen} />
         )}
-        {!matches && !value && <MarketsLink onOpen={onClose} />}
+        {matches && matches.tools.length > 0 && <ToolList tools={matches.tools} onOpen={onOpen} />}
+        {showsMarkets && <MarketsLink onOpen={onClose} />}
         {!matches && hasRenderedOnce && <MoneyTools tools={tools} onOpen={onOpen} />}
-        {matches?.length === 0 && (
+        {matches?.tools.length === 0 && !showsMarkets && (
           <EmptyState
             icon="search-outline"
             title={t('common.noMatches')}
             hint={t('common.noMatchesHint')}
           />
         )}
-        {matches && matches.length > 0 && <ToolList tools={matches} onOpen={onOpen} />}
       </BottomSheetScrollView>
     </>
   );

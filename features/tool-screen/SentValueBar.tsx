@@ -12,6 +12,7 @@ import { asNumber } from '@/lib/quantity';
 import type { NumberField } from '@/tools/framework';
 import { findSendTarget, toFieldText } from '@/tools/framework/edits';
 import { listNumberFields, type FormField } from '@/tools/framework/form';
+import { describeField } from './fields/fieldNames';
 import type { FormController } from './fields/useFormController';
 
 /** Places a sent value when the tool opens, and offers to move it until the user changes it. */
@@ -39,18 +40,14 @@ export function SentValueBar({ value, form }: { value: Decimal; form: FormContro
     form.setTexts({ [target.path]: target.text, [path]: toText(nextTarget) });
     setTarget(nextTarget);
   };
-  // Fields inside a list share their labels, so each is followed by its item's number.
-  const getLabel = ({ path, field }: FormField): string => {
-    const itemIndex = path.split('.').at(-2);
-    return itemIndex === undefined
-      ? t(field.label)
-      : `${t(field.label)} ${t(asNumber(Number(itemIndex) + 1))}`;
-  };
 
   return (
     <View style={styles.bar}>
       <Text variant="caption" style={styles.text}>
-        {t('tool.valuePlaced', { value: asNumber(value), field: target.field.label })}
+        {t('tool.valuePlaced', {
+          value: asNumber(value),
+          field: describeField(target, form.fields),
+        })}
       </Text>
       <Button variant="plain" label={t('tool.moveValue')} onPress={() => setIsMoving(true)} />
       {isMoving && (
@@ -58,7 +55,7 @@ export function SentValueBar({ value, form }: { value: Decimal; form: FormContro
           title={t('tool.moveValueTo')}
           options={numberFields.map((formField) => ({
             id: formField.path,
-            label: getLabel(formField),
+            label: t(describeField(formField, form.fields)),
           }))}
           selectedId={target.path}
           onSelect={moveValue}

@@ -11,6 +11,7 @@ import { asLiteral, asMessage, getShownValue, type Displayable } from '@/lib/qua
 import type { Headline } from '@/tools/framework';
 import { flattenFields, type FormField } from '@/tools/framework/form';
 import { FigurePressContext } from './blocks/FigureRow';
+import { describeField } from './fields/fieldNames';
 
 interface HeadlineProps {
   headline: Headline | undefined;
@@ -21,10 +22,11 @@ interface HeadlineProps {
 function getPrompt(fields: readonly FormField[]): Displayable {
   const allFields = flattenFields(fields);
   const invalidField = allFields.find(({ error }) => error);
-  if (invalidField) return asMessage('tool.checkField', { field: invalidField.field.label });
+  if (invalidField)
+    return asMessage('tool.checkField', { field: describeField(invalidField, fields) });
   const missingField = allFields.find(({ isMissing }) => isMissing);
   return missingField
-    ? asMessage('tool.enterField', { field: missingField.field.label })
+    ? asMessage('tool.enterField', { field: describeField(missingField, fields) })
     : 'tool.calculating';
 }
 

@@ -46,6 +46,13 @@ test('acceptance 5, loan formula: 10,000 at 6% for 12 months is 860.66', async (
   expect(getHeadline()).toHaveTextContent('$860.66');
 });
 
+test('the prompt names the list item of a missing field', async () => {
+  await openTool('loan-comparison', { principal: '900', 'loans.0.rate': '5', 'loans.0.term': '1' });
+  expect(
+    screen.getByText('Fill in “Yearly interest rate (Loan 2)” to see the result'),
+  ).toBeOnTheScreen();
+});
+
 describe('a sent value', () => {
   const sendToLoan = (fields) =>
     launchApp({

@@ -51,7 +51,7 @@ function Offer({ featureId, onPurchased }: UpgradeProps): ReactNode {
         headline={t(leadFeature ? `upgrade.feature.${leadFeature.id}` : 'upgrade.headline')}
         icon={leadFeature?.icon}
       />
-      {entitlement?.pro && (
+      {(entitlement?.pro || entitlement?.state === 'expired') && (
         <Card>
           <StatusRow />
         </Card>

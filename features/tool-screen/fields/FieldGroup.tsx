@@ -144,7 +144,7 @@ function FieldRows({ fields, form }: FieldGroupProps): ReactNode {
       {fields
         .filter(({ field }) => field.type !== 'choice' || field.unitOf === undefined)
         .map((formField) => (
-          <View key={formField.path} style={getCellStyle(formField.field)}>
+          <View key={formField.path} style={getCellStyle(formField)}>
             <SwapButton formField={formField} fields={fields} form={form} />
             <Control formField={formField} fields={fields} form={form} />
           </View>

@@ -14,6 +14,8 @@ interface FormScrollViewProps {
   /** The height at the top that a pinned result can cover. */
   topClearance?: number;
   onScroll?: (offset: number) => void;
+  /** Replaces Done on the last number field with a Next that leaves the form. */
+  onSubmit?: () => void;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function FormScrollView({
   form,
   topClearance = 0,
   onScroll,
+  onSubmit,
   children,
 }: FormScrollViewProps): ReactNode {
   const { t } = useLocalization();
@@ -63,9 +66,9 @@ export function FormScrollView({
       </ScreenScrollView>
       {form.focus && (
         <DockedKeypad
-          actionLabel={t(form.hasNextField ? 'common.next' : 'common.done')}
+          actionLabel={t(form.hasNextField || onSubmit ? 'common.next' : 'common.done')}
           onKey={form.pressKey}
-          onAction={form.focusNextField}
+          onAction={onSubmit && !form.hasNextField ? onSubmit : form.focusNextField}
           onHide={form.blur}
         />
       )}

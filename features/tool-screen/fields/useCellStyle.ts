@@ -3,7 +3,8 @@ import { estimateTextWidth } from '@/components/FitText';
 import { LANGUAGES } from '@/constants/languages';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useLocalization } from '@/context/locale';
-import type { Field } from '@/tools/framework';
+import type { FormField } from '@/tools/framework/form';
+import { getSelectedLabel } from './fieldNames';
 
 const FULL_WIDTH: ViewStyle = { flexGrow: 1, flexBasis: '100%', maxWidth: '100%' };
 
@@ -15,16 +16,16 @@ const PICKER_CHROME_WIDTH = 48;
 const MAX_HALF_WIDTH = 220;
 
 /** A half-width field shares its row only while its label stays on one line and no word breaks. */
-export function useCellStyle(): (field: Field) => ViewStyle {
+export function useCellStyle(): (formField: FormField) => ViewStyle {
   const { t, locale } = useLocalization();
   const { fontScale } = useWindowDimensions();
-  const measure = (text: string, fontSize: number): number =>
-    estimateTextWidth(text, LANGUAGES[locale.language].script) * fontSize;
+  const measure = (words: string, fontSize: number): number =>
+    estimateTextWidth(words, LANGUAGES[locale.language].script) * fontSize;
 
-  return (field) => {
+  return ({ field, text }) => {
     if (!field.isHalfWidth || (field.type === 'choice' && field.isSearchable)) return FULL_WIDTH;
-    const optionWords =
-      field.type === 'choice' ? field.options.flatMap(({ label }) => t(label).split(' ')) : [];
+    const selectedLabel = field.type === 'choice' && getSelectedLabel(field, text);
+    const optionWords = selectedLabel ? t(selectedLabel).split(' ') : [];
     const minWidth =
       fontScale *
       Math.max(
