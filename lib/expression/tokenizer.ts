@@ -23,7 +23,8 @@ const CURRENCY_SYMBOL = /(?:US|CA|AU|NZ|HK|MX|NT|[ACRS])\$|(?!¢)\p{Sc}/uy;
 const CLOSING_PUNCTUATION = /[=?\s]+$/y;
 /** Marks without a value: ¿, ≈ and the apostrophe in Italian l'8%. */
 const IGNORED_MARK = /[\s"¿≈]|(?<=\p{L})'(?=\d)/uy;
-const SUPERSCRIPT_DIGITS: Record<string, string> = { '²': '2', '³': '3' };
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const SUPERSCRIPT_EXPONENT = new RegExp(`⁻?[${SUPERSCRIPT_DIGITS}]+`, 'y');
 const NO_VARIABLES: VariableNames = new Set();
 
 interface Scanner {
@@ -140,6 +141,16 @@ function scanOther(scanner: Scanner, index: number): number {
   return wordIndex - index + word.length;
 }
 
+function scanSuperscript(scanner: Scanner, superscript: string, index: number): number {
+  const digits = [...superscript.replace('⁻', '')].map((digit) =>
+    SUPERSCRIPT_DIGITS.indexOf(digit),
+  );
+  pushToken(scanner, '^', '^', index);
+  if (superscript.startsWith('⁻')) pushToken(scanner, '-', '-', index);
+  pushToken(scanner, 'number', digits.join(''), index);
+  return superscript.length;
+}
+
 function scanPunctuation(scanner: Scanner, index: number): number {
   const { text, locale } = scanner;
   const character = String.fromCodePoint(text.codePointAt(index) ?? 0);
@@ -151,11 +162,13 @@ function scanPunctuation(scanner: Scanner, index: number): number {
     pushToken(scanner, 'ambiguousNumber', quotedDigits, index);
     return quotedDigits.length;
   }
-  const exponent = SUPERSCRIPT_DIGITS[character];
-  if (exponent) {
-    pushToken(scanner, '^', '^', index);
-    pushToken(scanner, 'number', exponent, index);
-  } else if (!matchAt(IGNORED_MARK, text, index)) {
+  const superscript = matchAt(SUPERSCRIPT_EXPONENT, text, index);
+  // After a magnitude it marks a unit: 5 m² is an area, not the square of 5 million.
+  if (superscript && getPreviousType(scanner) !== 'magnitude') {
+    return scanSuperscript(scanner, superscript, index);
+  }
+
+  if (!matchAt(IGNORED_MARK, text, index)) {
     // A stray separator is quoted, so that it cannot join a number in canonical text.
     const isSeparator = locale !== undefined && /[.,]/.test(character);
     pushToken(scanner, 'unknown', isSeparator ? `"${character}"` : character, index);
