@@ -31,6 +31,7 @@ test('a corrupt record costs no other', async () => {
 test.each([
   null,
   { ...tape[0], result: 'NaN' },
+  { ...tape[0], result: 'abc' },
   { ...tape[0], result: '1e9999' },
   { ...tape[0], createdAt: 'yesterday' },
 ])('bad tape entry %# costs no other', async (badEntry) => {

@@ -1,7 +1,15 @@
-/** Field schemas shared by stored records. */
+/** Field schemas shared by stored records and bundled data. */
 import * as v from 'valibot';
+import { Decimal } from './decimal';
 
-export const decimalStringSchema = v.pipe(v.string(), v.regex(/^-?\d+(\.\d+)?(e[+-]?\d{1,4})?$/));
+const DECIMAL_PATTERN = /^-?\d+(\.\d+)?(e[+-]?\d{1,4})?$/;
+
+/** One check, because a pipe continues after a failed one and Decimal throws on other text. */
+export const decimalStringSchema = v.pipe(
+  v.string(),
+  v.check((text) => DECIMAL_PATTERN.test(text) && new Decimal(text).isFinite()),
+);
+export const dateSchema = v.pipe(v.string(), v.isoDate());
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
 /** An array that drops an invalid item and keeps the rest. */

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { ZERO, max, round, roundMoney, sum, type Decimal } from '@/lib/decimal';
 import { asMessage, asMoney, asNumber, type Message } from '@/lib/quantity';
 import { createScope, type Scope } from '@/lib/rules/scope';
+import { dateSchema } from '@/lib/schemas';
 import { getHouseholdInputs, type Household } from './household';
 import { loadPrograms } from './programs';
 import { filterRevisions, listBenefitRules } from './rules';
@@ -20,8 +21,6 @@ export interface BenefitResult {
   sourceUrl: string;
   exclusiveGroup?: string;
 }
-
-const dateSchema = v.pipe(v.string(), v.isoDate());
 
 function selectOutcome(program: BenefitProgram, scope: Scope): Outcome {
   const outcome = program.outcomes.find(

@@ -1,11 +1,11 @@
 /** The format of the files in data/benefits. docs/benefits.md explains each field. */
 import * as v from 'valibot';
 import { ruleSchema } from '@/lib/rules/rule';
+import { dateSchema } from '@/lib/schemas';
 import { provenanceSchema, sourceSchema } from '@/lib/source';
 
 const idSchema = v.pipe(v.string(), v.regex(/^[a-z][A-Za-z0-9]*$/));
 const stateIdSchema = v.pipe(v.string(), v.regex(/^[A-Z]{2}$/));
-const dateSchema = v.pipe(v.string(), v.isoDate());
 const rulesSchema = v.record(idSchema, ruleSchema);
 const periodEntries = { validFrom: dateSchema, validTo: dateSchema };
 /** Monthly limits; index 0 is a household of one. */

@@ -1,8 +1,6 @@
 /** What the three public lookups return. Adapters produce these, and the caches store them. */
 import * as v from 'valibot';
-import { decimalStringSchema, timestampSchema } from '@/lib/schemas';
-
-const dateSchema = v.pipe(v.string(), v.isoDate());
+import { dateSchema, decimalStringSchema, timestampSchema } from '@/lib/schemas';
 
 export const positiveDecimalSchema = v.pipe(
   decimalStringSchema,

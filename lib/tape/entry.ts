@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { Decimal } from '@/lib/decimal';
 import { EXPRESSION_ERROR_CODES } from '@/lib/expression/errors';
 import { decimalStringSchema, timestampSchema } from '@/lib/schemas';
 
@@ -10,10 +9,7 @@ export const tapeEntrySchema = v.object({
   id: v.string(),
   /** Canonical text, in which `ans` is the result of the entry above. */
   expression: v.string(),
-  result: v.pipe(
-    decimalStringSchema,
-    v.check((result) => new Decimal(result).isFinite()),
-  ),
+  result: decimalStringSchema,
   createdAt: timestampSchema,
   editedAt: v.nullable(timestampSchema),
   note: v.string(),

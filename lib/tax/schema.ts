@@ -1,11 +1,11 @@
 /** The format of the files in data/rate-tables. docs/rate-tables.md explains each field. */
 import * as v from 'valibot';
 import { bracketsSchema, ruleSchema } from '@/lib/rules/rule';
+import { dateSchema } from '@/lib/schemas';
 import { provenanceSchema, sourceSchema } from '@/lib/source';
 
 const idSchema = v.pipe(v.string(), v.regex(/^[a-z][A-Za-z0-9]*$/));
 const messageKeySchema = v.pipe(v.string(), v.regex(/^[a-z]\w*(\.\w+)+$/));
-const dateSchema = v.pipe(v.string(), v.isoDate());
 const numberOrFormulaSchema = v.union([v.number(), v.string()]);
 const fractionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 
