@@ -1,6 +1,7 @@
 /** The timeout and cache that exchange rates, indices and weather share. */
 import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
+import { withTimeout } from '@/lib/timeout';
 import { LOOKUP_TIMEOUT_MS } from '@/services/lookups/sources';
 import { useDatabase, useServices } from './app';
 import type { RecordStore } from './database';
@@ -16,17 +17,6 @@ interface Lookup<T> {
   statuses: Partial<Record<string, LookupStatus>>;
   /** Caches what `load` gives. A failure leaves the cache as it is. Never rejects. */
   request: (key: string, load: () => Promise<T>) => Promise<void>;
-}
-
-/** A phone's HTTP timeout can measure idle time only, so the whole lookup has its own. */
-function withTimeout<T>(promise: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Lookup timed out after ${LOOKUP_TIMEOUT_MS} ms`)),
-      LOOKUP_TIMEOUT_MS,
-    );
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 export function useLookup<T>(
@@ -53,7 +43,8 @@ export function useLookup<T>(
     pendingKeysRef.current.add(key);
     setStatus('loading');
     try {
-      const item = await withTimeout(load());
+      // A phone's HTTP timeout can measure idle time only, so the whole lookup has its own.
+      const item = await withTimeout(load(), LOOKUP_TIMEOUT_MS);
       if (clearCount === getClearCount()) storeItem(item);
       setStatus('succeeded');
     } catch {

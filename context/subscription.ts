@@ -1,4 +1,5 @@
 /** Keeps the user's subscription status in step with the store, and caches it for offline use. */
+import { withTimeout } from '@/lib/timeout';
 import type { Services } from '@/services';
 import type { Entitlement, Plan, PlanId, PurchaseOutcome } from '@/services/billing/billingService';
 import {
@@ -27,16 +28,6 @@ export interface Subscription {
   purchasePlan: (planId: PlanId) => Promise<PurchaseOutcome>;
   /** Resolves to whether the store holds a current subscription. */
   restorePurchases: () => Promise<boolean>;
-}
-
-function limitDuration<T>(query: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Store query exceeded ${QUERY_TIMEOUT_MS} ms`)),
-      QUERY_TIMEOUT_MS,
-    );
-    query.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 export function createSubscription({ billing, clock }: Services, database: Database): Subscription {
@@ -70,7 +61,7 @@ export function createSubscription({ billing, clock }: Services, database: Datab
   async function refreshStatus(): Promise<void> {
     const check = ++checkCount;
     const clearCount = database.getClearCount();
-    const answer = await limitDuration(billing.getEntitlement()).catch(() => null);
+    const answer = await withTimeout(billing.getEntitlement(), QUERY_TIMEOUT_MS).catch(() => null);
     // A slow check that began before a purchase must not undo it.
     if (check < lastAnsweredCheck) return;
     if (!answer) return applyFailure();
@@ -97,7 +88,7 @@ export function createSubscription({ billing, clock }: Services, database: Datab
   return {
     status,
     refreshStatus,
-    getPlans: () => limitDuration(billing.getPlans()),
+    getPlans: () => withTimeout(billing.getPlans(), QUERY_TIMEOUT_MS),
     purchasePlan,
     restorePurchases,
   };

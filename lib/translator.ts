@@ -40,8 +40,25 @@ export type Catalog = Record<string, object>;
 export type Translate = (text: Displayable, params?: Message['params']) => string;
 
 const PLURAL_RULES: Record<Language, (count: number) => string> = {
-  ...{ en, es, zh, fr, de, pt, it, id, tr, pl },
-  ...{ hi, gu, mr, ta, te, bn, pa, kn, ml },
+  en,
+  es,
+  zh,
+  fr,
+  de,
+  pt,
+  it,
+  id,
+  tr,
+  pl,
+  hi,
+  gu,
+  mr,
+  ta,
+  te,
+  bn,
+  pa,
+  kn,
+  ml,
 };
 
 export function getCalendarNames(catalog: Catalog): CalendarNames {

@@ -15,9 +15,7 @@ const savedFormulaSchema = v.object({
 
 export type SavedFormula = v.InferOutput<typeof savedFormulaSchema>;
 
-const formulasRecord: RecordDefinition<readonly SavedFormula[]> = {
+export const formulasRecord: RecordDefinition<readonly SavedFormula[]> = {
   schema: listOf(savedFormulaSchema),
   defaultData: [],
 };
-
-export const FORMULA_RECORDS = { formulas: formulasRecord };

@@ -1,10 +1,10 @@
 import type { Locale } from '@/lib/locale';
 import { inputLineRecord, memoryRecord, tapeRecord } from './calculator';
 import type { RecordDefinition } from './definition';
-import { FORMULA_RECORDS } from './formulas';
+import { formulasRecord } from './formulas';
 import { LOOKUP_RECORDS } from './lookups';
 import { defineSettingsRecord, type Settings } from './settings';
-import { SUBSCRIPTION_RECORDS } from './subscription';
+import { entitlementRecord } from './subscription';
 import { scenariosRecord, toolIdsRecord, toolInputsRecord } from './tools';
 
 const LOCALE_INDEPENDENT_RECORDS = {
@@ -15,9 +15,9 @@ const LOCALE_INDEPENDENT_RECORDS = {
   scenarios: scenariosRecord,
   favouriteTools: toolIdsRecord,
   recentTools: toolIdsRecord,
-  ...FORMULA_RECORDS,
+  formulas: formulasRecord,
   ...LOOKUP_RECORDS,
-  ...SUBSCRIPTION_RECORDS,
+  entitlement: entitlementRecord,
 };
 
 type RecordDefinitions = typeof LOCALE_INDEPENDENT_RECORDS & {

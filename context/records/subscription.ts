@@ -5,7 +5,7 @@ import type { CachedEntitlement } from '@/services/billing/entitlement';
 import type { RecordDefinition } from './definition';
 
 /** Null until the store has granted Pro once. */
-const entitlementRecord: RecordDefinition<CachedEntitlement | null> = {
+export const entitlementRecord: RecordDefinition<CachedEntitlement | null> = {
   schema: v.nullable(
     v.object({
       pro: v.boolean(),
@@ -17,5 +17,3 @@ const entitlementRecord: RecordDefinition<CachedEntitlement | null> = {
   ),
   defaultData: null,
 };
-
-export const SUBSCRIPTION_RECORDS = { entitlement: entitlementRecord };

@@ -1,6 +1,5 @@
 import { add, divide, multiply, roundMoney, type Decimal } from '@/lib/decimal';
-import { splitEqually } from '@/lib/finance/allocation';
-import { asCount, asMessage, asMoney, asNumber, type Displayable } from '@/lib/quantity';
+import { asMessage, asMoney, asNumber, type Displayable } from '@/lib/quantity';
 import {
   convertUnit,
   convertUnitPrice,
@@ -11,6 +10,7 @@ import {
   withUnit,
   type UnitId,
 } from '@/lib/units';
+import { listShareFigures } from '@/tools/everyday/shared/shareFigures';
 import { createUnitField, getSelectedId, toConversion } from '@/tools/everyday/shared/unitFields';
 import {
   choiceField,
@@ -19,7 +19,6 @@ import {
   moneyField,
   numberField,
   toggleField,
-  type FiguresBlock,
   type ToolResult,
 } from '@/tools/framework';
 
@@ -57,22 +56,6 @@ function describeEconomy(economy: Decimal, source: EnergySourceId, unitId: UnitI
   return {
     headline: { label: 'measure.category.fuelEconomy', value: describeIn(unitId) },
     blocks: [{ type: 'figures', title: 'everydayMeasures.inOtherUnits', figures }],
-  };
-}
-
-/** One row per distinct share, since shares in whole cents can differ by one. */
-function describeShares(total: Decimal, personCount: number): FiguresBlock {
-  const shares = splitEqually(total, personCount).map(String);
-  return {
-    type: 'figures',
-    title: 'result.eachPersonPays',
-    figures: [...new Set(shares)].map((share) => ({
-      label: asCount(
-        'everydayMeasures.fuel.people',
-        shares.filter((other) => other === share).length,
-      ),
-      value: asMoney(share),
-    })),
   };
 }
 
@@ -206,7 +189,11 @@ export default defineTool({
         ],
       },
       blocks: [
-        personCount > 1 && describeShares(total, personCount),
+        personCount > 1 && {
+          type: 'figures',
+          title: 'result.eachPersonPays',
+          figures: listShareFigures(total, personCount, 'everydayMeasures.fuel.people'),
+        },
         tolls.gt(0) && {
           type: 'breakdown',
           title: 'result.whereItGoes',

@@ -1,6 +1,6 @@
-import { add, ceil, divide, multiply, subtract, toPercent, type Decimal } from '@/lib/decimal';
-import { splitEqually } from '@/lib/finance/allocation';
-import { asCount, asMessage, asMoney, asPercent } from '@/lib/quantity';
+import { add, ceil, divide, multiply, subtract, toPercent } from '@/lib/decimal';
+import { asMessage, asMoney, asPercent } from '@/lib/quantity';
+import { listShareFigures } from '@/tools/everyday/shared/shareFigures';
 import {
   choiceField,
   defineTool,
@@ -8,21 +8,8 @@ import {
   moneyField,
   percentField,
   toggleField,
-  type Figure,
 } from '@/tools/framework';
 import { getPercentAmount } from '@/tools/shared/percentOrAmount';
-
-/** One figure per distinct share, the largest first. */
-function groupShares(shares: readonly Decimal[]): Figure[] {
-  const amounts = new Set(shares.map((share) => share.toFixed()));
-  return [...amounts].map((amount) => ({
-    label: asCount(
-      'everydayMoney.tip.payerCount',
-      shares.filter((share) => share.eq(amount)).length,
-    ),
-    value: asMoney(amount),
-  }));
-}
 
 export default defineTool({
   getFields: () => ({
@@ -59,7 +46,7 @@ export default defineTool({
     const exactTotal = add(bill, getPercentAmount(tippedAmount, tipRate));
     const total = roundsUp ? multiply(ceil(divide(exactTotal, people)), people) : exactTotal;
     const tip = subtract(total, bill);
-    const shareFigures = groupShares(splitEqually(total, people.toNumber()));
+    const shareFigures = listShareFigures(total, people.toNumber(), 'everydayMoney.tip.payerCount');
     const isUneven = shareFigures.length > 1;
     const roundingCaption = total.gt(exactTotal)
       ? asMessage('everydayMoney.tip.roundedTip', {

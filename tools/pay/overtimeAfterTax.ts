@@ -12,8 +12,8 @@ import {
 } from '@/tools/shared/payFields';
 import { definePayTool } from '@/tools/shared/payTool';
 
-const WEEKS_IN_YEAR = 52;
-const FULL_TIME_HOURS = 40 * WEEKS_IN_YEAR;
+const WEEKS_PER_YEAR = 52;
+const FULL_TIME_HOURS = 40 * WEEKS_PER_YEAR;
 
 export default definePayTool({
   getFields: (table) => ({
@@ -39,11 +39,11 @@ export default definePayTool({
   calculateResult(inputs, jurisdiction) {
     const { hourlyRate, overtimeHours, multiplier, weeklyHours } = inputs;
     const periodCount = PAYCHECK_COUNTS[inputs.frequency];
-    const weeklyOvertimeHours = divide(multiply(overtimeHours, periodCount), WEEKS_IN_YEAR);
+    const weeklyOvertimeHours = divide(multiply(overtimeHours, periodCount), WEEKS_PER_YEAR);
     if (add(weeklyHours, weeklyOvertimeHours).gt(HOURS_IN_WEEK)) {
       return { fieldId: 'overtimeHours', message: 'pay.overtimeAfterTax.tooManyHours' };
     }
-    const salary = roundMoney(multiply(hourlyRate, multiply(weeklyHours, WEEKS_IN_YEAR)));
+    const salary = roundMoney(multiply(hourlyRate, multiply(weeklyHours, WEEKS_PER_YEAR)));
     const overtimePay = roundMoney(multiply(multiply(hourlyRate, multiplier), overtimeHours));
     const baseline = calculatePay(jurisdiction, salary);
     const pay = calculatePay(jurisdiction, add(salary, multiply(overtimePay, periodCount)));

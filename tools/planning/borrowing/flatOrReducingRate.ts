@@ -11,6 +11,7 @@ import {
 import { amortizeLoan } from '@/lib/finance/amortization';
 import { getPayment } from '@/lib/finance/annuity';
 import { getMonthlyRate } from '@/lib/finance/compounding';
+import { getSimpleInterest } from '@/lib/finance/interest';
 import { findLoanRate } from '@/lib/finance/loanRate';
 import { asMessage, asMoney, asPercent } from '@/lib/quantity';
 import { choiceField, defineTool, moneyField, percentField } from '@/tools/framework';
@@ -50,10 +51,7 @@ export default defineTool({
     const { principal, method } = inputs;
     const monthlyRate = getMonthlyRate(inputs.rate);
     const monthCount = toMonthCount(inputs);
-    // Dividing last keeps an exact half cent from rounding down.
-    const flatInterest = roundMoney(
-      divide(multiply(multiply(principal, inputs.rate), monthCount), 1200),
-    );
+    const flatInterest = roundMoney(getSimpleInterest(principal, inputs.rate, monthCount));
     const flat = {
       totalInterest: flatInterest,
       payment: roundMoney(divide(add(principal, flatInterest), monthCount)),
