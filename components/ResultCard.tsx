@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADII, SPACING } from '@/constants/tokens';
+import { MIN_FONT_SIZE } from '@/constants/typography';
 import { createStyles } from '@/context/theme';
 import { GradientCard } from './Card';
 import { FitText } from './FitText';
+import { useMeasureLongestWord } from './hooks/useMeasureLongestWord';
 import { Text } from './Text';
 
 export interface ResultCardProps {
@@ -20,15 +22,20 @@ const MIN_VALUE_FONT_SIZE = 24;
 
 /** More tiles than this do not fit side by side on a phone. */
 const MAX_TILE_COUNT = 2;
+const MIN_TILE_WIDTH = 112;
 
 type FiguresProps = Required<Pick<ResultCardProps, 'figures'>>;
 
 function FigureTiles({ figures }: FiguresProps): ReactNode {
   const styles = useStyles();
+  const measure = useMeasureLongestWord();
+  // A tile too narrow for its figure takes a row of its own.
+  const getBasis = (text: string): number =>
+    Math.max(MIN_TILE_WIDTH, measure(text, MIN_FONT_SIZE) + 2 * SPACING.md);
   return (
     <View style={styles.tiles}>
       {figures.map(({ label, value }, index) => (
-        <View key={index} style={[styles.panel, styles.tile]}>
+        <View key={index} style={[styles.panel, styles.tile, { flexBasis: getBasis(value) }]}>
           <FitText variant="heading" color="onFill">
             {value}
           </FitText>
@@ -124,7 +131,7 @@ export function PinnedResult({ label, value }: { label: string; value?: string }
 const useStyles = createStyles((colors) => ({
   card: { gap: 2, padding: SPACING.lg + 2 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm + 2 },
-  tile: { flexGrow: 1, flexBasis: 112 },
+  tile: { flexGrow: 1, flexShrink: 1 },
   list: { gap: SPACING.xs, marginTop: SPACING.sm + 2 },
   // A value too long to share the line wraps below its label.
   listRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },

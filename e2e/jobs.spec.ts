@@ -1,6 +1,6 @@
 /** Whole jobs, each from the calculator of a fresh install. */
 import { expect, test } from '@playwright/test';
-import { openApp } from './support/app';
+import { ANIMATION_WAIT_MS, openApp } from './support/app';
 import { enterNumbers, findHeadline, findText, openTool } from './support/jobs';
 
 const fakes = { billing: 'subscribed' };
@@ -42,9 +42,8 @@ test('compare two mortgages and send the difference to Budget', async ({ page })
   await enterNumbers(app, 'Loan amount', ['300000', '6.5', '30', '', '', '6', '30']);
   await expect(app.findControl('Monthly payment, Loan 2, $1,798.65, Best')).toBeAttached();
 
-  await app.pressLabel('Monthly payment, Loan 1, $1,896.20');
-  await app.press('tool.sendToCalculator');
-  await app.pressKeys('- 1798.65 =');
+  await app.pressLabel('Difference, Loan 1, $97.55');
+  await page.waitForTimeout(ANIMATION_WAIT_MS);
   await app.press('tool.sendToTool');
   await app.pressLabel('Budget');
   await app.press('tool.moveValue');

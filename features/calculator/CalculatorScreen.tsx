@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '@/components/Button';
 import { useIsCompact } from '@/components/hooks/useIsCompact';
+import { useMeasureLongestWord } from '@/components/hooks/useMeasureLongestWord';
 import { Logo } from '@/components/Logo';
 import { Page } from '@/components/Screen';
 import { SPACING, TOUCH_TARGET } from '@/constants/tokens';
+import { TEXT_VARIANTS } from '@/constants/typography';
 import { useLocalization } from '@/context/locale';
 import { ToolPicker } from '@/features/tool-picker/ToolPicker';
 import type { Decimal } from '@/lib/decimal';
@@ -15,14 +17,14 @@ import { Keypad } from './Keypad';
 import { RecentLines } from './RecentLines';
 import { useCalculator } from './useCalculator';
 
-/** The header has room for the app's name up to this many characters of "Tools" at normal size. */
-const MAX_TOOLS_LABEL_LENGTH = 8;
+/** With a wider "Tools" label, the header has no room for the app's name. */
+const MAX_TOOLS_LABEL_WIDTH = 60;
 
 /** This component does not read the input line, so a key press re-renders the display alone. */
 export function CalculatorScreen(): ReactNode {
   const { t } = useLocalization();
   const { bottom } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const measure = useMeasureLongestWord();
   const isCompact = useIsCompact();
   const calculator = useCalculator();
   const [picker, setPicker] = useState<{ value?: Decimal }>();
@@ -40,7 +42,9 @@ export function CalculatorScreen(): ReactNode {
       >
         <View style={styles.header}>
           <View style={styles.logo}>
-            <Logo hasName={toolsLabel.length * fontScale <= MAX_TOOLS_LABEL_LENGTH} />
+            <Logo
+              hasName={measure(toolsLabel, TEXT_VARIANTS.strong.fontSize) <= MAX_TOOLS_LABEL_WIDTH}
+            />
           </View>
           <Button
             variant="tinted"

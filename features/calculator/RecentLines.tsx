@@ -9,10 +9,11 @@ import { useRecord } from '@/context/app';
 import { useLocalization } from '@/context/locale';
 import { describeEntry, formatEntry } from '@/features/tape/entryText';
 import { formatExpression } from '@/lib/expression';
-import { getExampleExpression } from '@/lib/expression/wordOrder';
+import { orderPhrase } from '@/lib/expression/wordOrder';
 import { asLiteral } from '@/lib/quantity';
 import type { TapeEntry } from '@/lib/tape';
 
+const EXAMPLE_PHRASE = '25% of 1200';
 const LINE_HEIGHT = 30;
 const ENTRY_ANIMATION = FadeInDown.duration(MOTION_MS.entry);
 
@@ -69,7 +70,7 @@ export const RecentLines = memo(function RecentLines(): ReactNode {
             style={styles.hint}
           >
             {t('calculator.hint', {
-              example: asLiteral(formatExpression(getExampleExpression(locale), locale)),
+              example: asLiteral(formatExpression(orderPhrase(EXAMPLE_PHRASE, locale), locale)),
             })}
           </Text>
         )

@@ -1,10 +1,13 @@
 import { memo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { FitText } from '@/components/FitText';
+import { useMeasureLongestWord } from '@/components/hooks/useMeasureLongestWord';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { SPACING } from '@/constants/tokens';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/tokens';
+import { TEXT_VARIANTS } from '@/constants/typography';
 import { useLocalization } from '@/context/locale';
 import { createStyles } from '@/context/theme';
 import { getErrorMessage } from '@/lib/expression';
@@ -21,6 +24,9 @@ interface TapeLineProps {
 
 const DELETE_PANEL_WIDTH = 96;
 
+/** The least share of a line that its expression and note get. */
+const MIN_TEXT_SHARE = 0.38;
+
 export const TapeLine = memo(function TapeLine({
   entry,
   pendingEntry,
@@ -32,6 +38,16 @@ export const TapeLine = memo(function TapeLine({
   // The line moves with the pointer, so the end of a swipe can also arrive as a press.
   const [isSwiping, setIsSwiping] = useState(false);
   const { expression, result } = formatEntry(pendingEntry, locale);
+  const measure = useMeasureLongestWord();
+  const lineWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 4 * SPACING.lg;
+  const textWidth = Math.max(
+    MIN_TEXT_SHARE * lineWidth,
+    measure(expression, TEXT_VARIANTS.body.fontSize),
+  );
+  // A result too long to stand beside its expression goes below it, where it has the whole line.
+  const isStacked =
+    textWidth + SPACING.md + measure(result, TEXT_VARIANTS.figure.fontSize) > lineWidth;
+  const ResultText = isStacked ? FitText : Text;
   const willChange = pendingEntry.result !== entry.result;
   const { error, note } = pendingEntry;
   const errorLines = error
@@ -62,9 +78,9 @@ export const TapeLine = memo(function TapeLine({
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={() => onDelete(entry.id)}
           onPress={() => !isSwiping && onEdit(entry.id)}
-          style={styles.line}
+          style={[styles.line, isStacked && styles.stackedLine]}
         >
-          <View style={styles.texts}>
+          <View style={[styles.texts, !isStacked && styles.textsBeside]}>
             <Text>{expression}</Text>
             {note !== '' && (
               <Text variant="caption" color="muted">
@@ -82,15 +98,15 @@ export const TapeLine = memo(function TapeLine({
               </Text>
             ))}
           </View>
-          <View style={styles.results}>
+          <View>
             {willChange && (
-              <Text variant="caption" color="muted" style={styles.oldResult}>
+              <Text variant="caption" color="muted" align="right" style={styles.oldResult}>
                 {formatEntry(entry, locale).result}
               </Text>
             )}
-            <Text variant="figure" color={error ? 'muted' : 'text'} align="right">
+            <ResultText variant="figure" color={error ? 'muted' : 'text'} align="right">
               {result}
-            </Text>
+            </ResultText>
           </View>
         </Touchable>
       </View>
@@ -108,8 +124,9 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm + 2,
   },
-  texts: { flex: 1, gap: 2 },
-  results: { maxWidth: '62%', alignItems: 'flex-end' },
+  stackedLine: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  texts: { gap: 2 },
+  textsBeside: { flex: 1 },
   oldResult: { textDecorationLine: 'line-through' },
   deletePanel: {
     width: DELETE_PANEL_WIDTH,

@@ -58,7 +58,7 @@ export function TapeList({ entries, editedId, renderEntry }: TapeListProps): Rea
       keyExtractor={({ entry }) => entry.id}
       renderItem={renderRow}
       initialNumToRender={14}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       onLayout={revealEditedRow}
       // The edited row was just tapped, so it is in view even when it has not been measured.

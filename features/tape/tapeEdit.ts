@@ -5,6 +5,8 @@ import { editEntry, type TapeEntry } from '@/lib/tape';
 export interface TapeEdit {
   entryId: string;
   draft: Draft;
+  /** The expression as the editor first showed it, which can differ in word order from the stored one. */
+  initialExpression: string;
   note: string;
   /** True while the note has the system keyboard, which replaces the keypad. */
   isTypingNote?: boolean;
@@ -20,10 +22,10 @@ export function applyEdit(
   const entry = entries[index];
   const expression = completeExpression(toExpression(edit.draft));
   const note = edit.note.trim();
-  if (!entry || (entry.expression === expression && entry.note === note)) return entries;
-  const recalculated =
-    entry.expression === expression
-      ? entries
-      : editEntry(entries, index, expression, now.toISOString());
+  const isSameExpression = expression === edit.initialExpression;
+  if (!entry || (isSameExpression && entry.note === note)) return entries;
+  const recalculated = isSameExpression
+    ? entries
+    : editEntry(entries, index, expression, now.toISOString());
   return recalculated.map((item) => (item.id === edit.entryId ? { ...item, note } : item));
 }

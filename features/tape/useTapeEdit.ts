@@ -5,6 +5,7 @@ import { useDatabase, useRecord, useServices } from '@/context/app';
 import { useLocalization } from '@/context/locale';
 import { applyKey, createDraft, exceedsLengthLimit, type EditKey } from '@/lib/draft';
 import { getErrorMessage } from '@/lib/expression';
+import { orderPhrase } from '@/lib/expression/wordOrder';
 import type { TapeEntry } from '@/lib/tape';
 import { applyEdit, type TapeEdit } from './tapeEdit';
 
@@ -23,7 +24,7 @@ interface TapeEditState {
 export function useTapeEdit(): TapeEditState {
   const { tape, inputLine } = useDatabase();
   const { clock } = useServices();
-  const { t } = useLocalization();
+  const { t, locale } = useLocalization();
   const entries = useRecord('tape');
   const [edit, setEdit] = useState<TapeEdit>();
 
@@ -45,7 +46,14 @@ export function useTapeEdit(): TapeEditState {
   const startEdit = useStableCallback((entryId: string) => {
     saveEdit();
     const entry = entries.find(({ id }) => id === entryId);
-    if (entry) setEdit({ entryId, draft: createDraft(entry.expression), note: entry.note });
+    if (!entry) return;
+    const initialExpression = orderPhrase(entry.expression, locale);
+    setEdit({
+      entryId,
+      draft: createDraft(initialExpression),
+      initialExpression,
+      note: entry.note,
+    });
   });
   const pressKey = useStableCallback((key: EditKey) => {
     if (!edit) return;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { useCopy } from '@/components/hooks/useCopy';
@@ -12,7 +12,11 @@ import { getShownValue } from '@/lib/quantity';
 import type { Figure } from '@/tools/framework';
 
 /** Copy and send, as buttons under a result. A result that is not a number can only be copied. */
-export function ResultActions({ figure }: { figure: Figure }): ReactNode {
+export const ResultActions = memo(function ResultActions({
+  figure,
+}: {
+  figure: Figure;
+}): ReactNode {
   const { t } = useLocalization();
   const copy = useCopy();
   const sendToCalculator = useSendToCalculator();
@@ -47,7 +51,7 @@ export function ResultActions({ figure }: { figure: Figure }): ReactNode {
       {isPickingTool && <ToolPicker value={value} onClose={() => setIsPickingTool(false)} />}
     </View>
   );
-}
+});
 
 /** The same actions in a sheet, for a figure that the user has tapped. */
 export function FigureSheet({

@@ -123,18 +123,25 @@ function ToolBody({
   );
 }
 
+/** Holds the tool's state below the frame, so that typing does not re-render the header. */
+function ToolContent(props: ToolScreenProps): ReactNode {
+  const state = useToolState(props.tool, props.definition);
+  const currency =
+    props.definition.getCurrency?.(state.context) ?? getRegionCurrency(state.context.region);
+  return (
+    <CurrencyProvider currency={currency}>
+      <ToolBody {...props} state={state} />
+    </CurrencyProvider>
+  );
+}
+
 /** The one screen that draws every tool definition. */
 export function ToolScreen(props: ToolScreenProps): ReactNode {
-  const { tool, definition } = props;
+  const { id, textKey } = props.tool;
   const { t } = useLocalization();
-  const state = useToolState(tool, definition);
-  const currency =
-    definition.getCurrency?.(state.context) ?? getRegionCurrency(state.context.region);
   return (
-    <Screen title={t(`${tool.textKey}.title`)} action={<FavouriteButton toolId={tool.id} />}>
-      <CurrencyProvider currency={currency}>
-        <ToolBody {...props} state={state} />
-      </CurrencyProvider>
+    <Screen title={t(`${textKey}.title`)} action={<FavouriteButton toolId={id} />}>
+      <ToolContent {...props} />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import {
   needsSpaceBetween,
   splitAtoms,
 } from './atoms';
-import { getLexicon } from './lexicon';
+import { findAgreeingOfWord, getLexicon } from './lexicon';
 import type { VariableNames } from './words';
 
 const OPERATOR_SYMBOLS: Record<string, string> = { '+': '+', '-': '−', '*': '×', '/': '÷' };
@@ -54,7 +54,10 @@ export function localizeAtoms(atoms: readonly string[], locale: Locale): string[
       return space + digits.charAt(Number(atom)) + (groupEnds.has(index) ? group : '');
     }
     if (isExponentAtom(atom)) return localizeDigits(atom, locale);
-    const text = atom === '.' ? decimal : (displayWords.get(atom) ?? atom.replaceAll('"', ''));
+    if (atom === '.') return decimal;
+    const agreeingWord =
+      atom === 'of' ? findAgreeingOfWord(atoms.slice(0, index).join(''), locale) : undefined;
+    const text = agreeingWord ?? displayWords.get(atom) ?? atom.replaceAll('"', '');
     const isSuffix = text.startsWith("'");
     return needsSpaceBetween(previous, atom) && !isSuffix ? ` ${text}` : text;
   });

@@ -33,7 +33,9 @@ const KEYWORDS_BY_ROLE = {
 type WordList = Partial<Record<keyof typeof KEYWORDS_BY_ROLE, string[]>> & {
   magnitudes?: Record<string, string[]>;
   /** A canonical percent phrase in the language's word order. */
-  example?: string;
+  phrase?: string;
+  /** Pairs of a pattern for the number before "of", and the spelling that agrees with it. */
+  ofAfter?: string[][];
 };
 
 const wordLists: Record<string, WordList> = wordsByLocale;
@@ -57,7 +59,7 @@ function buildLexicon(listIds: string[]): Lexicon {
     if (isSpelledOut && words[0]) displayWords.set(keyword.text, words[0]);
   };
   for (const listId of listIds) {
-    const { magnitudes = {}, example, ...wordsByRole } = wordLists[listId] ?? {};
+    const { magnitudes = {}, phrase, ofAfter, ...wordsByRole } = wordLists[listId] ?? {};
     for (const [role, words] of Object.entries(wordsByRole)) {
       addWords(words, KEYWORDS_BY_ROLE[role as keyof typeof KEYWORDS_BY_ROLE]);
     }
@@ -66,6 +68,16 @@ function buildLexicon(listIds: string[]): Lexicon {
     }
   }
   return { keywords, displayWords };
+}
+
+/** The spelling of "of" after `precedingText`, where it varies, as Turkish suffixes do. */
+export function findAgreeingOfWord(
+  precedingText: string,
+  { language }: Locale,
+): string | undefined {
+  return wordLists[language]?.ofAfter?.find(([pattern = '']) =>
+    new RegExp(pattern).test(precedingText),
+  )?.[1];
 }
 
 /** Without `locale`, the lexicon of canonical expressions. */

@@ -31,8 +31,8 @@ export default defineTool({
     tipBase: choiceField({
       label: 'everydayMoney.tip.tipBase',
       options: [
-        { id: 'beforeTax', label: 'result.beforeTax' },
-        { id: 'afterTax', label: 'result.afterTax' },
+        { id: 'beforeTax', label: 'everydayMoney.tip.withoutTax' },
+        { id: 'afterTax', label: 'everydayMoney.tip.withTax' },
       ],
       default: 'beforeTax',
       isAdvanced: true,
@@ -73,7 +73,7 @@ export default defineTool({
             ...(tax.isZero()
               ? [{ label: 'everydayMoney.tip.bill', amount: bill }]
               : [
-                  { label: 'result.beforeTax', amount: subtract(bill, tax) },
+                  { label: 'everydayMoney.tip.withoutTax', amount: subtract(bill, tax) },
                   { label: 'result.tax', amount: tax },
                 ]),
             { label: 'everydayMoney.tip.tip', amount: tip },

@@ -85,7 +85,10 @@ export default definePayTool({
         }),
         figures: [
           { label: secondary.title, value: asMoney(secondary.start.amount) },
-          { label: 'result.effectiveRate', value: describeShare(sumTaxes(pay), pay.grossAnnual) },
+          {
+            label: 'result.effectiveTaxRate',
+            value: describeShare(sumTaxes(pay), pay.grossAnnual),
+          },
         ],
       },
       blocks: [primary, secondary, createAverageNotice(jurisdiction.table)],

@@ -48,7 +48,7 @@ test('does not take the jump between two pay bands for the marginal rate', () =>
 
 test('leaves a student loan out of the effective rate', () => {
   const result = calculate(takeHomePay, { pay: '60000', GB_studentLoan: 'plan2' }, UK);
-  expect(getFigure(result, 'result.effectiveRate')).toBe('24.4');
+  expect(getFigure(result, 'result.effectiveTaxRate')).toBe('24.4');
 });
 
 test('shows the tax of each bracket in the working', () => {

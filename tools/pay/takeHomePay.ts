@@ -59,7 +59,7 @@ export default definePayTool({
         }),
         figures: [
           { label: 'pay.result.eachYear', value: asMoney(pay.netAnnual) },
-          { label: 'result.effectiveRate', value: describeShare(sumTaxes(pay), grossAnnual) },
+          { label: 'result.effectiveTaxRate', value: describeShare(sumTaxes(pay), grossAnnual) },
           { label: 'pay.takeHomePay.marginalRate', value: describeShare(marginalTax, step) },
         ],
       },

@@ -116,7 +116,7 @@ function createHeadline(places: Place[], showsLocalTax: boolean): Headline {
     caption,
     figures: [
       { label: 'period.monthly', value: asMoney(divide(pay.localTax, 12)) },
-      { label: 'result.effectiveRate', value: describeShare(pay.localTax, pay.grossAnnual) },
+      { label: 'result.effectiveTaxRate', value: describeShare(pay.localTax, pay.grossAnnual) },
       { label: 'field.netPay', value: asMoney(pay.netAnnual) },
     ],
   };

@@ -1,6 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { estimateTextWidth } from '@/components/FitText';
-import { LANGUAGES } from '@/constants/languages';
+import { useMeasureLongestWord } from '@/components/hooks/useMeasureLongestWord';
 import { MAX_CONTENT_WIDTH } from '@/constants/tokens';
 import { MIN_FONT_SIZE } from '@/constants/typography';
 import { useLocalization } from '@/context/locale';
@@ -15,11 +14,9 @@ export function useFitsColumns(
   columnCount: number,
   reservedWidth: number,
 ): boolean {
-  const { t, locale } = useLocalization();
-  const { width, fontScale } = useWindowDimensions();
+  const { t } = useLocalization();
+  const measure = useMeasureLongestWord();
+  const { width } = useWindowDimensions();
   const columnWidth = (Math.min(width, MAX_CONTENT_WIDTH) - reservedWidth) / columnCount;
-  const { script } = LANGUAGES[locale.language];
-  return texts
-    .flatMap((text) => t(text).split(' '))
-    .every((word) => estimateTextWidth(word, script) * MIN_FONT_SIZE * fontScale <= columnWidth);
+  return texts.every((text) => measure(t(text), MIN_FONT_SIZE) <= columnWidth);
 }

@@ -91,7 +91,9 @@ function Control({ formField, fields, form }: ControlProps): ReactNode {
       return (
         <NumberControl
           formField={formField as FormField<NumberField>}
-          form={form}
+          focus={form.focus?.path === path ? form.focus : undefined}
+          setText={form.setText}
+          focusField={form.focusField}
           unitSelect={unitSelect}
         />
       );

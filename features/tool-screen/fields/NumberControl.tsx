@@ -1,4 +1,5 @@
-import { use, type ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/fields/Chip';
 import { FieldFrame, InputBox } from '@/components/fields/FieldFrame';
@@ -10,14 +11,10 @@ import { formatMagnitude } from '@/lib/number-format/magnitude';
 import { asMoney, asNumber, asPercent, type Quantity } from '@/lib/quantity';
 import { getCurrencySymbol } from '@/lib/regions';
 import type { NumberField } from '@/tools/framework';
-import type { FormField } from '@/tools/framework/form';
 import { FocusedViewContext } from './FormScrollView';
-import { NumberInput } from './NumberInput';
-import type { FormController } from './useFormController';
+import { NumberInput, type NumberInputProps } from './NumberInput';
 
-interface NumberControlProps {
-  formField: FormField<NumberField>;
-  form: FormController;
+interface NumberControlProps extends NumberInputProps {
   /** A choice of unit, drawn at the end of the box. */
   unitSelect?: ReactNode;
 }
@@ -31,13 +28,14 @@ function toPresetQuantity({ format, currency }: NumberField, preset: string): Qu
     : asNumber(preset);
 }
 
-export function NumberControl({ formField, form, unitSelect }: NumberControlProps): ReactNode {
+function NumberControlView({ unitSelect, ...inputProps }: NumberControlProps): ReactNode {
+  const { formField, focus, setText } = inputProps;
   const { t, locale, currency } = useLocalization();
   const focusedViewRef = use(FocusedViewContext);
   const { path, field, text, error } = formField;
   const value = formField.value as Decimal;
   const label = t(field.label);
-  const isFocused = form.focus?.path === path;
+  const isFocused = focus !== undefined;
   // An expression, or a number with more places than the field keeps, shows the value in use.
   const showsValue =
     text !== '' && text !== '-' && !error && !(/^-?\d+\.?\d*$/.test(text) && value.eq(text));
@@ -50,7 +48,7 @@ export function NumberControl({ formField, form, unitSelect }: NumberControlProp
     ? t(field.unit)
     : field.format === 'percent' && !unitSelect && PERCENT_SIGN;
   const step = (change: number): void =>
-    form.setText(path, clamp(add(round(value), change), field.min, field.max).toFixed());
+    setText(path, clamp(add(round(value), change), field.min, field.max).toFixed());
 
   const box = (
     <InputBox
@@ -63,7 +61,7 @@ export function NumberControl({ formField, form, unitSelect }: NumberControlProp
           {getCurrencySymbol(field.currency ?? currency, locale.region)}
         </Text>
       )}
-      <NumberInput formField={formField} form={form} />
+      <NumberInput {...inputProps} />
       {unit && (
         <Text variant="control" color="muted" style={styles.unit}>
           {unit}
@@ -95,7 +93,7 @@ export function NumberControl({ formField, form, unitSelect }: NumberControlProp
                 key={preset}
                 label={t(toPresetQuantity(field, preset))}
                 isSelected={text !== '' && value.eq(preset)}
-                onPress={() => form.setText(path, preset)}
+                onPress={() => setText(path, preset)}
               />
             ))}
           </ChipRow>
@@ -104,6 +102,12 @@ export function NumberControl({ formField, form, unitSelect }: NumberControlProp
     </View>
   );
 }
+
+/** Fields are rebuilt on each key press, so one that has not changed is recognized by value. */
+export const NumberControl = memo(
+  NumberControlView,
+  (previous, next) => !previous.unitSelect && !next.unitSelect && dequal(previous, next),
+);
 
 const styles = StyleSheet.create({
   steppedBox: { flex: 1, minHeight: 0, paddingHorizontal: 0 },

@@ -9,30 +9,29 @@ import { localizeAtoms } from '@/lib/expression';
 import { joinAtoms } from '@/lib/expression/atoms';
 import type { NumberField } from '@/tools/framework';
 import type { FormField } from '@/tools/framework/form';
-import { getFieldDraft, type FormController } from './useFormController';
+import { getFieldDraft, type Focus, type FormController } from './useFormController';
 
-interface NumberInputProps {
+export interface NumberInputProps extends Pick<FormController, 'setText' | 'focusField'> {
   formField: FormField<NumberField>;
-  form: FormController;
+  /** Undefined while another field, or none, has the focus. */
+  focus: Focus | undefined;
 }
 
 /** The text of a number field. A tap selects it, a second places the cursor, a long press pastes. */
 export function NumberInput({
   formField: { path, field, text },
-  form,
+  focus,
+  setText,
+  focusField,
 }: NumberInputProps): ReactNode {
   const styles = useStyles();
   const { t, locale } = useLocalization();
-  const focus = form.focus?.path === path ? form.focus : undefined;
   const draft = getFieldDraft(text, focus?.cursor);
   const isSelected = focus !== undefined && focus.cursor === undefined && text !== '';
-  const moveCursor = (cursor: number): void => form.focusField(path, focus && cursor);
+  const moveCursor = (cursor: number): void => focusField(path, focus && cursor);
   // A percent field holds 15 for 15%, so a pasted percent sign is dropped.
   const paste = usePaste((atoms) =>
-    form.setText(
-      path,
-      joinAtoms(atoms.filter((atom) => field.format !== 'percent' || atom !== '%')),
-    ),
+    setText(path, joinAtoms(atoms.filter((atom) => field.format !== 'percent' || atom !== '%'))),
   );
 
   return (

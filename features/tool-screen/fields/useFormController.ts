@@ -18,13 +18,16 @@ import type { EnteredValues } from '@/tools/framework';
 import { pinChoices } from '@/tools/framework/edits';
 import { listNumberFields, type FormField } from '@/tools/framework/form';
 
-interface Focus {
+export interface Focus {
   path: string;
   /** Undefined while the whole value is selected, so that the next digit replaces it. */
   cursor: number | undefined;
 }
 
-/** The state of a form whose number fields share the docked keypad. */
+/**
+ * The state of a form whose number fields share the docked keypad. Every function but `setEntered`
+ * and `setTexts` keeps its identity between renders.
+ */
 export interface FormController {
   fields: readonly FormField[];
   entered: EnteredValues;
@@ -35,7 +38,6 @@ export interface FormController {
   focus: Focus | undefined;
   focusField: (path: string, cursor?: number) => void;
   hasNextField: boolean;
-  /** These three keep their identity between renders. */
   pressKey: (key: EditKey) => void;
   focusNextField: () => void;
   blur: () => void;
@@ -99,10 +101,10 @@ export function useFormController(
     fields,
     entered,
     setEntered,
-    setText,
+    setText: useStableCallback(setText),
     setTexts,
     focus,
-    focusField: (path, cursor) => moveFocus({ path, cursor }),
+    focusField: useStableCallback((path: string, cursor?: number) => moveFocus({ path, cursor })),
     hasNextField: nextField !== undefined,
     pressKey,
     focusNextField: useStableCallback(() =>

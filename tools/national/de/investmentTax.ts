@@ -79,7 +79,7 @@ export default defineTool({
         figures: [
           { label: 'result.afterTax', value: asMoney(breakdown.total.amount) },
           { label: 'result.taxablePart', value: asMoney(taxable) },
-          { label: 'result.effectiveRate', value: asPercent(toPercent(divide(tax, income))) },
+          { label: 'result.effectiveTaxRate', value: asPercent(toPercent(divide(tax, income))) },
         ],
       },
       blocks: [breakdown],

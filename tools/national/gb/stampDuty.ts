@@ -102,7 +102,7 @@ export default defineTool({
           ? asMessage('anglosphere.stampDuty.relief', { amount: asMoney(relief) })
           : undefined,
         figures: [
-          { label: 'result.effectiveRate', value: asPercent(toPercent(divide(tax, price))) },
+          { label: 'result.effectiveTaxRate', value: asPercent(toPercent(divide(tax, price))) },
           { label: 'result.totalCost', value: asMoney(add(price, tax)) },
         ],
       },

@@ -100,7 +100,7 @@ export default defineTool({
           : undefined,
         figures: [
           { label: 'result.gain', value: asMoney(gain) },
-          { label: 'result.effectiveRate', value: asPercent(toPercent(divide(tax, gain))) },
+          { label: 'result.effectiveTaxRate', value: asPercent(toPercent(divide(tax, gain))) },
         ],
       },
       blocks: [

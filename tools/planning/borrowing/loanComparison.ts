@@ -1,4 +1,4 @@
-import { add, multiply, round, subtract, toPercent, type Decimal } from '@/lib/decimal';
+import { add, min, multiply, round, subtract, toPercent, type Decimal } from '@/lib/decimal';
 import { amortizeLoan, type Amortization } from '@/lib/finance/amortization';
 import { getPayment } from '@/lib/finance/annuity';
 import { getMonthlyRate } from '@/lib/finance/compounding';
@@ -115,6 +115,7 @@ export default defineTool({
     if (invalidOffer)
       return { fieldId: `loans.${invalidOffer.index}.fees`, message: 'borrowing.feesTooHigh' };
     const offers = enteredOffers.map(priceOffer);
+    const lowestPayment = offers.map(({ payment }) => payment).reduce(min);
     const haveDifferentAmounts = new Set(offers.map((offer) => offer.principal.toFixed())).size > 1;
 
     return {
@@ -134,6 +135,10 @@ export default defineTool({
               'result.monthlyPayment',
               offers.map(({ payment }) => payment),
             ),
+            {
+              label: 'result.difference',
+              values: offers.map(({ payment }) => asMoney(subtract(payment, lowestPayment))),
+            },
             createCostRow(
               'borrowing.interestAndFees',
               offers.map(({ cost }) => cost),
