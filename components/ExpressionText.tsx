@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Text as NativeText, View, type AccessibilityProps } from 'react-native';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useLocalization } from '@/context/locale';
@@ -48,6 +48,19 @@ const Caret = memo(function Caret({
   );
 });
 
+/** Sooner than a finger can move from a key to the text. */
+const TAP_TARGET_DELAY_MS = 100;
+
+/** A new atom is drawn as plain text, which is cheaper, and becomes a tap target after that frame. */
+function useTappableCount(atomCount: number): number {
+  const [tappableCount, setTappableCount] = useState(atomCount);
+  useEffect(() => {
+    const timer = setTimeout(() => setTappableCount(atomCount), TAP_TARGET_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [atomCount]);
+  return tappableCount;
+}
+
 /** An expression being edited. A tap on a digit, operator or word puts the cursor after it. */
 export function ExpressionText({
   draft,
@@ -59,9 +72,14 @@ export function ExpressionText({
   const { colors } = useTheme();
   const fontSize = props.fontSize ?? TEXT_VARIANTS[props.variant ?? 'body'].fontSize;
   const moveCursor = useStableCallback(onMoveCursor);
-  const spans = localizeAtoms(draft.atoms, locale).map((text, index) => (
-    <Span key={index} text={text} endIndex={index + 1} onMoveCursor={moveCursor} />
-  ));
+  const tappableCount = useTappableCount(draft.atoms.length);
+  const spans = localizeAtoms(draft.atoms, locale).map((text, index) =>
+    index < tappableCount ? (
+      <Span key={index} text={text} endIndex={index + 1} onMoveCursor={moveCursor} />
+    ) : (
+      text
+    ),
+  );
   const caretColor = props.color === 'onFill' ? colors.onFill : colors.accent;
   if (hasCaret)
     spans.splice(draft.cursor, 0, <Caret key="caret" fontSize={fontSize} color={caretColor} />);

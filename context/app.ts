@@ -24,13 +24,15 @@ export function useDatabase(): Database {
   return useRequiredContext(DatabaseContext);
 }
 
+const selectAll = (data: unknown): unknown => data;
+
 /** Re-renders when the record changes or, with `select`, only when the selected part does. */
 export function useRecord<Name extends RecordName, Selected = RecordData<Name>>(
   name: Name,
   select?: (data: RecordData<Name>) => Selected,
 ): Selected {
   const stores: RecordStores = useDatabase();
-  return useStore(stores[name], (data) => (select ? select(data) : (data as Selected)));
+  return useStore(stores[name], select ?? (selectAll as (data: RecordData<Name>) => Selected));
 }
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {

@@ -8,6 +8,9 @@ import type { RecordDefinition } from './records/definition';
 
 const KEY_PREFIX = 'sumwell.';
 
+/** Two frames. */
+const DEFERRED_WRITE_MS = 32;
+
 /** Like a zustand store, except that `setState` replaces the whole value instead of merging. */
 export interface RecordStore<T> {
   getState: () => T;
@@ -46,7 +49,7 @@ export async function openDatabase({
     chooseLocale(getDeviceLocales()),
   );
   const records = await Promise.all(
-    Object.entries(definitions).map(async ([name, { schema, defaultData }]) => {
+    Object.entries(definitions).map(async ([name, { schema, defaultData, isWriteDeferred }]) => {
       const file = createRecordFile({
         key: KEY_PREFIX + name,
         schema,
@@ -55,15 +58,21 @@ export async function openDatabase({
         onProblem,
       });
       const store = createRecordStore((await file.read()) ?? defaultData);
-      return { name, file, store, defaultData };
+      return { name, file, store, defaultData, isWriteDeferred };
     }),
   );
-  for (const { file, store } of records) {
+  for (const { file, store, isWriteDeferred } of records) {
     store.subscribe((data) => {
       if (isClearing) return;
-      // Storage may have room again, so every change also retries the writes that failed.
-      for (const record of records) record.file.retryWrite();
-      file.write(data);
+      const clearCountAtChange = clearCount;
+      const write = (): void => {
+        if (clearCount !== clearCountAtChange) return;
+        // Storage may have room again, so every change also retries the writes that failed.
+        for (const record of records) record.file.retryWrite();
+        file.write(data);
+      };
+      if (isWriteDeferred) setTimeout(write, DEFERRED_WRITE_MS);
+      else write();
     });
   }
 

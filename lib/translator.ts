@@ -83,13 +83,22 @@ export function createTranslator(
 ): Translate {
   const i18n = createI18n(locale.language, catalog);
 
+  const plainTexts = new Map<string, string>();
+
   function translate(text: Displayable, params?: Message['params']): string {
     if (typeof text === 'string') return formatMessage({ key: text, params });
     return 'key' in text ? formatMessage(text) : formatQuantity(text);
   }
 
+  // Screens ask for the same labels on every render, and a lookup in i18n-js is slow.
+  function getPlainText(key: string): string {
+    const text = plainTexts.get(key) ?? i18n.t(key);
+    plainTexts.set(key, text);
+    return text;
+  }
+
   function formatMessage({ key, params }: Message): string {
-    if (!params) return i18n.t(key);
+    if (!params) return getPlainText(key);
     const entries = Object.entries(params).map(([name, value]) => [name, translate(value)]);
     const count = getNumericValue(params.count)?.abs().toNumber();
     return i18n.t(key, { count, values: Object.fromEntries(entries) });

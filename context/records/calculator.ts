@@ -27,6 +27,7 @@ export const inputLineRecord: RecordDefinition<InputLine> = {
     isShowingResult: v.boolean(),
   }),
   defaultData: { draft: EMPTY_DRAFT, isShowingResult: false },
+  isWriteDeferred: true,
 };
 
 export const tapeRecord: RecordDefinition<readonly TapeEntry[]> = {

@@ -4,4 +4,6 @@ import type * as v from 'valibot';
 export interface RecordDefinition<T> {
   schema: v.GenericSchema<unknown, T>;
   defaultData: T;
+  /** True for a record that changes with each key press, so that drawing comes before writing. */
+  isWriteDeferred?: boolean;
 }

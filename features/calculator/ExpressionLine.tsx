@@ -6,6 +6,7 @@ import { useDatabase, useRecord } from '@/context/app';
 import { useLocalization } from '@/context/locale';
 import { createDraft } from '@/lib/draft';
 import { localizeAtoms } from '@/lib/expression';
+import { selectLastEntry } from './displayedValue';
 
 interface ExpressionLineProps {
   onMoveCursor: (cursor: number) => void;
@@ -19,8 +20,8 @@ const SMALL_FONT_SIZE = 18;
 function Expression({ onMoveCursor }: Pick<ExpressionLineProps, 'onMoveCursor'>): ReactNode {
   const { t, locale } = useLocalization();
   const { draft: typedDraft, isShowingResult } = useRecord('inputLine');
-  const lastExpression = useRecord('tape', (entries) => entries.at(-1)?.expression);
-  const draft = isShowingResult ? createDraft(lastExpression ?? '') : typedDraft;
+  const lastEntry = useRecord('tape', selectLastEntry);
+  const draft = isShowingResult ? createDraft(lastEntry?.expression ?? '') : typedDraft;
   return (
     <ExpressionText
       accessibilityRole="adjustable"

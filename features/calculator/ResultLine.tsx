@@ -13,7 +13,7 @@ import type { InputLine } from '@/context/records/calculator';
 import { getErrorMessage } from '@/lib/expression';
 import { formatAllDigits, formatResult } from '@/lib/number-format';
 import type { Calculator } from './calculator';
-import { getDisplayedValue } from './displayedValue';
+import { getDisplayedValue, selectLastEntry } from './displayedValue';
 
 const MIN_FONT_SIZE = 17;
 
@@ -27,7 +27,7 @@ interface ResultProps {
 function Result({ width, maxFontSize, expandedLine }: ResultProps): ReactNode {
   const { locale } = useLocalization();
   const inputLine = useRecord('inputLine');
-  const lastEntry = useRecord('tape', (entries) => entries.at(-1));
+  const lastEntry = useRecord('tape', selectLastEntry);
   const value = getDisplayedValue(inputLine, lastEntry);
   const format = expandedLine === inputLine ? formatAllDigits : formatResult;
   const text = value ? format(value, locale) : '';

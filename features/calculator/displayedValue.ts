@@ -12,3 +12,7 @@ export function getDisplayedValue(
   if (draft.atoms.length === 0) return ZERO;
   return previewDraft(draft, getResult(lastEntry));
 }
+
+export function selectLastEntry(entries: readonly TapeEntry[]): TapeEntry | undefined {
+  return entries.at(-1);
+}

@@ -83,5 +83,8 @@ test('shows how much more each loan costs a month than the lowest', () => {
     ...{ 'loans.0.rate': '0', 'loans.0.term': '1', 'loans.1.rate': '0', 'loans.1.term': '2' },
   });
 
-  expect(getFigure(result, 'result.difference')).toEqual(['50.00', '0.00']);
+  const row = findBlock(result, 'comparison').rows.find(
+    ({ label }) => label === 'result.difference',
+  );
+  expect(row.values.map(toDisplayedNumber)).toEqual(['50.00', '0.00']);
 });
