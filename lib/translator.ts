@@ -92,7 +92,7 @@ export function createTranslator(
 
   // Screens ask for the same labels on every render, and a lookup in i18n-js is slow.
   function getPlainText(key: string): string {
-    const text = plainTexts.get(key) ?? i18n.t(key);
+    const text = plainTexts.get(key) ?? i18n.t<string>(key);
     plainTexts.set(key, text);
     return text;
   }
