@@ -239,3 +239,8 @@ test.each([
   const locale = { language: 'en', region: 'US', digitStyle: 'latin' };
   expect(evaluateExpression(input, locale).value.precision(10).toString()).toBe(expected);
 });
+
+test('French "pour-cent" is read with its hyphen', () => {
+  const locale = { language: 'fr', region: 'FR', digitStyle: 'latin' };
+  expect(evaluateExpression('20 pour-cent de 80', locale).value.toString()).toBe('16');
+});
