@@ -1,12 +1,13 @@
-import { memo, useEffect, useState, type ReactNode } from 'react';
-import { Text as NativeText, View, type AccessibilityProps } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useLocalization } from '@/context/locale';
 import { useTheme } from '@/context/theme';
 import type { Draft } from '@/lib/draft';
 import { localizeAtoms } from '@/lib/expression';
 import { useStableCallback } from './hooks/useStableCallback';
-import { Text, type TextProps } from './Text';
+import { LiveText } from './LiveText';
+import type { TextProps } from './Text';
 
 interface ExpressionTextProps extends Omit<TextProps, 'children'> {
   draft: Draft;
@@ -26,6 +27,7 @@ const Span = memo(function Span({ text, endIndex, onMoveCursor }: SpanProps): Re
       accessibilityRole="none"
       suppressHighlighting
       onPress={() => onMoveCursor(endIndex)}
+      style={styles.span}
     >
       {text}
     </NativeText>
@@ -48,19 +50,6 @@ const Caret = memo(function Caret({
   );
 });
 
-/** Sooner than a finger can move from a key to the text. */
-const TAP_TARGET_DELAY_MS = 100;
-
-/** A new atom is drawn as plain text, which is cheaper, and becomes a tap target after that frame. */
-function useTappableCount(atomCount: number): number {
-  const [tappableCount, setTappableCount] = useState(atomCount);
-  useEffect(() => {
-    const timer = setTimeout(() => setTappableCount(atomCount), TAP_TARGET_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [atomCount]);
-  return tappableCount;
-}
-
 /** An expression being edited. A tap on a digit, operator or word puts the cursor after it. */
 export function ExpressionText({
   draft,
@@ -72,18 +61,13 @@ export function ExpressionText({
   const { colors } = useTheme();
   const fontSize = props.fontSize ?? TEXT_VARIANTS[props.variant ?? 'body'].fontSize;
   const moveCursor = useStableCallback(onMoveCursor);
-  const tappableCount = useTappableCount(draft.atoms.length);
-  const spans = localizeAtoms(draft.atoms, locale).map((text, index) =>
-    index < tappableCount ? (
-      <Span key={index} text={text} endIndex={index + 1} onMoveCursor={moveCursor} />
-    ) : (
-      text
-    ),
-  );
+  const spans = localizeAtoms(draft.atoms, locale).map((text, index) => (
+    <Span key={index} text={text} endIndex={index + 1} onMoveCursor={moveCursor} />
+  ));
   const caretColor = props.color === 'onFill' ? colors.onFill : colors.accent;
   if (hasCaret)
     spans.splice(draft.cursor, 0, <Caret key="caret" fontSize={fontSize} color={caretColor} />);
-  return <Text {...props}>{spans}</Text>;
+  return <LiveText {...props}>{spans}</LiveText>;
 }
 
 /** Lets a screen reader move the cursor by swiping up and down. */
@@ -99,3 +83,6 @@ export function getCursorActions(
     },
   };
 }
+
+// A span that is positioned, as texts are by default, is painted as a layer of its own.
+const styles = StyleSheet.create({ span: { position: 'static' } });

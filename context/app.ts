@@ -1,4 +1,4 @@
-import { createContext, use, useSyncExternalStore, type Context } from 'react';
+import { createContext, use, useEffect, useState, useSyncExternalStore, type Context } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { toCalendarDate } from '@/lib/dates/calendar';
@@ -24,6 +24,8 @@ export function useDatabase(): Database {
   return useRequiredContext(DatabaseContext);
 }
 
+const DEBOUNCE_MS = 100;
+
 const selectAll = (data: unknown): unknown => data;
 
 /** Re-renders when the record changes or, with `select`, only when the selected part does. */
@@ -33,6 +35,25 @@ export function useRecord<Name extends RecordName, Selected = RecordData<Name>>(
 ): Selected {
   const stores: RecordStores = useDatabase();
   return useStore(stores[name], select ?? (selectAll as (data: RecordData<Name>) => Selected));
+}
+
+/** Like `useRecord`, but re-renders only once the record has been unchanged for `DEBOUNCE_MS`. */
+export function useDebouncedRecord<Name extends RecordName>(name: Name): RecordData<Name> {
+  const stores: RecordStores = useDatabase();
+  const store = stores[name];
+  const [data, setData] = useState(store.getState);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = store.subscribe((nextData) => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setData(nextData), DEBOUNCE_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [store]);
+  return data;
 }
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {

@@ -8,8 +8,8 @@ import type { RecordDefinition } from './records/definition';
 
 const KEY_PREFIX = 'sumwell.';
 
-/** Two frames. */
-const DEFERRED_WRITE_MS = 32;
+/** Longer than a slow phone takes to draw a key press. */
+const DEFERRED_WRITE_MS = 100;
 
 /** Like a zustand store, except that `setState` replaces the whole value instead of merging. */
 export interface RecordStore<T> {

@@ -2,11 +2,10 @@ import { useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { ExpressionText, getCursorActions } from '@/components/ExpressionText';
 import { SPACING, TOUCH_TARGET } from '@/constants/tokens';
-import { useDatabase, useRecord } from '@/context/app';
+import { useDatabase, useDebouncedRecord, useRecord } from '@/context/app';
 import { useLocalization } from '@/context/locale';
-import { createDraft } from '@/lib/draft';
 import { localizeAtoms } from '@/lib/expression';
-import { selectLastEntry } from './displayedValue';
+import { getDisplayedDraft, selectLastEntry } from './displayedValue';
 
 interface ExpressionLineProps {
   onMoveCursor: (cursor: number) => void;
@@ -18,18 +17,12 @@ const LONG_ATOM_COUNT = 16;
 const SMALL_FONT_SIZE = 18;
 
 function Expression({ onMoveCursor }: Pick<ExpressionLineProps, 'onMoveCursor'>): ReactNode {
-  const { t, locale } = useLocalization();
-  const { draft: typedDraft, isShowingResult } = useRecord('inputLine');
-  const lastEntry = useRecord('tape', selectLastEntry);
-  const draft = isShowingResult ? createDraft(lastEntry?.expression ?? '') : typedDraft;
+  const inputLine = useRecord('inputLine');
+  const draft = getDisplayedDraft(inputLine, useRecord('tape', selectLastEntry));
   return (
     <ExpressionText
-      accessibilityRole="adjustable"
-      aria-label={t('calculator.expression')}
-      accessibilityValue={{ text: localizeAtoms(draft.atoms, locale).join('') }}
-      {...getCursorActions(draft, onMoveCursor)}
       draft={draft}
-      hasCaret={!isShowingResult}
+      hasCaret={!inputLine.isShowingResult}
       onMoveCursor={onMoveCursor}
       variant="expression"
       fontSize={draft.atoms.length >= LONG_ATOM_COUNT ? SMALL_FONT_SIZE : undefined}
@@ -40,7 +33,31 @@ function Expression({ onMoveCursor }: Pick<ExpressionLineProps, 'onMoveCursor'>)
   );
 }
 
-/** Only the text inside reads the input line, so a key press leaves this frame as it is. */
+/** The control around the expression. Only a screen reader needs its value, so that can lag. */
+function ExpressionControl({
+  onMoveCursor,
+  onPaste,
+  children,
+}: ExpressionLineProps & { children: ReactNode }): ReactNode {
+  const { t, locale } = useLocalization();
+  const inputLine = useDebouncedRecord('inputLine');
+  const draft = getDisplayedDraft(inputLine, useRecord('tape', selectLastEntry));
+  return (
+    <Pressable
+      accessibilityRole="adjustable"
+      aria-label={t('calculator.expression')}
+      aria-valuetext={localizeAtoms(draft.atoms, locale).join('')}
+      {...getCursorActions(draft, onMoveCursor)}
+      onPress={() => onMoveCursor(0)}
+      onLongPress={onPaste}
+      style={styles.line}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+/** This component does not read the input line, so a key press leaves the scroll view as it is. */
 export function ExpressionLine({ onMoveCursor, onPaste }: ExpressionLineProps): ReactNode {
   const { inputLine } = useDatabase();
   const scrollRef = useRef<ScrollView>(null);
@@ -50,15 +67,9 @@ export function ExpressionLine({ onMoveCursor, onPaste }: ExpressionLineProps): 
   };
   return (
     <ScrollView ref={scrollRef} style={styles.scroll} onContentSizeChange={followCursor}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onMoveCursor(0)}
-        onLongPress={onPaste}
-        style={styles.line}
-      >
+      <ExpressionControl onMoveCursor={onMoveCursor} onPaste={onPaste}>
         <Expression onMoveCursor={onMoveCursor} />
-      </Pressable>
+      </ExpressionControl>
     </ScrollView>
   );
 }

@@ -5,6 +5,7 @@ import { fitFontSize } from '@/components/FitText';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useIsCompact } from '@/components/hooks/useIsCompact';
 import { Icon } from '@/components/Icon';
+import { LiveText } from '@/components/LiveText';
 import { Text, getTextStyle } from '@/components/Text';
 import { SPACING } from '@/constants/tokens';
 import { useDatabase, useRecord } from '@/context/app';
@@ -38,7 +39,7 @@ function Result({ width, maxFontSize, expandedLine }: ResultProps): ReactNode {
     maxFontSize,
   });
   return (
-    <Text
+    <LiveText
       variant="display"
       color="onFill"
       align="right"
@@ -46,7 +47,7 @@ function Result({ width, maxFontSize, expandedLine }: ResultProps): ReactNode {
       allowFontScaling={false}
     >
       {text}
-    </Text>
+    </LiveText>
   );
 }
 
