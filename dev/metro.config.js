@@ -1,5 +1,11 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { getTransformOptions } = require('../metro.config').transformer;
+
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = getTransformOptions;
 
 // Without watchFolders, Metro ignores edits outside dev/.
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = config;

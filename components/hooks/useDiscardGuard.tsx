@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useLocalization } from '@/context/locale';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
@@ -14,11 +14,13 @@ interface DiscardGuard {
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const { t } = useLocalization();
   const [request, setRequest] = useState<{ leave: () => void }>();
+  // New options re-render the navigator, which typing in the screen must not do.
+  const screenOptions = useMemo(() => ({ gestureEnabled: !hasChanges }), [hasChanges]);
   return {
     confirmDiscard: (leave) => (hasChanges ? setRequest({ leave }) : leave()),
     discardPrompt: (
       <>
-        <Stack.Screen options={{ gestureEnabled: !hasChanges }} />
+        <Stack.Screen options={screenOptions} />
         {request && (
           <ConfirmSheet
             title={t('common.discard.title')}

@@ -1,4 +1,13 @@
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SectionLabel } from '@/components/Card';
@@ -8,16 +17,33 @@ import { useLocalization } from '@/context/locale';
 import { createStyles } from '@/context/theme';
 import type { TapeEntry } from '@/lib/tape';
 import { getDayLabel, groupByDay, type TapeRow } from './days';
+import { TapeLine } from './TapeLine';
 
 interface TapeListProps {
   entries: readonly TapeEntry[];
+  /** `entries` as they will be once the edit is saved. */
+  pendingEntries: readonly TapeEntry[];
   /** The entry to keep in view as the keypad and the keyboard come and go. */
   editedId: string | undefined;
-  renderEntry: (entry: TapeEntry, index: number) => ReactNode;
+  onEdit: (entryId: string) => void;
+  onDelete: (entryId: string) => void;
+}
+
+/** The editor reaches its row through this context, so that typing does not re-render the list. */
+export const EditorContext = createContext<ReactNode>(null);
+
+function EditorSlot(): ReactNode {
+  return use(EditorContext);
 }
 
 /** Entries in one card per day. The list is inverted, so it opens at the newest entry. */
-export function TapeList({ entries, editedId, renderEntry }: TapeListProps): ReactNode {
+export const TapeList = memo(function TapeList({
+  entries,
+  pendingEntries,
+  editedId,
+  onEdit,
+  onDelete,
+}: TapeListProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocalization();
   const { bottom } = useSafeAreaInsets();
@@ -45,7 +71,16 @@ export function TapeList({ entries, editedId, renderEntry }: TapeListProps): Rea
           item.isLastOfDay && styles.lastRow,
         ]}
       >
-        {renderEntry(item.entry, rows.length - 1 - index)}
+        {index === editedIndex ? (
+          <EditorSlot />
+        ) : (
+          <TapeLine
+            entry={item.entry}
+            pendingEntry={pendingEntries.at(-1 - index) ?? item.entry}
+            onEdit={onEdit}
+            onDelete={onDelete}
+          />
+        )}
       </View>
     </View>
   );
@@ -66,7 +101,7 @@ export function TapeList({ entries, editedId, renderEntry }: TapeListProps): Rea
       contentContainerStyle={[styles.content, { paddingTop: SPACING.lg + (editedId ? 0 : bottom) }]}
     />
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.lg },

@@ -14,10 +14,9 @@ import { useLocalization } from '@/context/locale';
 import { useSendToCalculator } from '@/features/calculator/useCalculator';
 import { ToolPicker } from '@/features/tool-picker/ToolPicker';
 import type { Decimal } from '@/lib/decimal';
-import { getResult, type TapeEntry } from '@/lib/tape';
+import { getResult } from '@/lib/tape';
 import { TapeEditor } from './TapeEditor';
-import { TapeLine } from './TapeLine';
-import { TapeList } from './TapeList';
+import { EditorContext, TapeList } from './TapeList';
 import { useTapeActions } from './useTapeActions';
 import { useTapeEdit } from './useTapeEdit';
 
@@ -52,29 +51,17 @@ export function TapeScreen(): ReactNode {
     setSheet('menu');
   };
 
-  const renderEntry = (entry: TapeEntry, index: number): ReactNode => {
-    const pendingEntry = pendingEntries[index] ?? entry;
-    if (entry.id !== edit?.entryId) {
-      return (
-        <TapeLine
-          entry={entry}
-          pendingEntry={pendingEntry}
-          onEdit={startEdit}
-          onDelete={deleteEntry}
-        />
-      );
-    }
-    return (
-      <TapeEditor
-        edit={edit}
-        pendingEntry={pendingEntry}
-        onChange={changeEdit}
-        onUseResult={() => saveAndUseResult(entry.id, sendToCalculator)}
-        onSendToTool={() => saveAndUseResult(entry.id, setSentValue)}
-        onDelete={() => deleteEntry(entry.id)}
-      />
-    );
-  };
+  const editedEntry = pendingEntries.find(({ id }) => id === edit?.entryId);
+  const editor = edit && editedEntry && (
+    <TapeEditor
+      edit={edit}
+      pendingEntry={editedEntry}
+      onChange={changeEdit}
+      onUseResult={() => saveAndUseResult(edit.entryId, sendToCalculator)}
+      onSendToTool={() => saveAndUseResult(edit.entryId, setSentValue)}
+      onDelete={() => deleteEntry(edit.entryId)}
+    />
+  );
 
   return (
     <Screen
@@ -87,7 +74,15 @@ export function TapeScreen(): ReactNode {
       }
     >
       {entries.length > 0 ? (
-        <TapeList entries={entries} editedId={edit?.entryId} renderEntry={renderEntry} />
+        <EditorContext value={editor}>
+          <TapeList
+            entries={entries}
+            pendingEntries={pendingEntries}
+            editedId={edit?.entryId}
+            onEdit={startEdit}
+            onDelete={deleteEntry}
+          />
+        </EditorContext>
       ) : (
         <EmptyScreen icon="receipt-outline" title={t('tape.empty')} hint={t('tape.emptyHint')}>
           <Button

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Deferred } from '@/components/Deferred';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useIsCompact } from '@/components/hooks/useIsCompact';
 import { PINNED_RESULT_HEIGHT } from '@/components/ResultCard';
@@ -75,7 +76,9 @@ function ToolBody({
             aria-hidden={!isCardCollapsed}
             style={[styles.pinned, !isCardCollapsed && styles.floating]}
           >
-            <PinnedHeadline headline={headline} fields={fields} />
+            <Deferred>
+              <PinnedHeadline headline={headline} fields={fields} />
+            </Deferred>
           </View>
         )}
         <FormScrollView
@@ -84,38 +87,46 @@ function ToolBody({
           onScroll={(offset) => setIsScrolled(offset > PIN_OFFSET)}
         >
           {!isCardCollapsed && (
-            <ToolHeadline
-              headline={headline}
-              fields={fields}
-              summary={`${tool.textKey}.summary`}
-              note={
-                isOutdated
-                  ? asMessage('tool.earlierYear', { year: describePeriod(dataSet) })
-                  : undefined
-              }
-              onTryExample={
-                isUntouched ? () => setEntered(fillExample(definition, context)) : undefined
-              }
-            />
+            <Deferred>
+              {' '}
+              <ToolHeadline
+                headline={headline}
+                fields={fields}
+                summary={`${tool.textKey}.summary`}
+                note={
+                  isOutdated
+                    ? asMessage('tool.earlierYear', { year: describePeriod(dataSet) })
+                    : undefined
+                }
+                onTryExample={
+                  isUntouched ? () => setEntered(fillExample(definition, context)) : undefined
+                }
+              />
+            </Deferred>
           )}
-          <RatesCard {...exchangeRates} />
-          {sentValue && <SentValueBar value={sentValue} form={form} />}
+          <Deferred>
+            <RatesCard {...exchangeRates} />
+            {sentValue && <SentValueBar value={sentValue} form={form} />}
+          </Deferred>{' '}
           <FormCard form={form} />
-          <FormActions toolId={tool.id} form={form} />
-          {enterCurrencyPair && (
-            <PinnedPairs
-              currentPair={exchangeRates.pairStates[0]?.pair}
-              onSelect={(pair) => setEntered({ ...context.entered, ...enterCurrencyPair(pair) })}
+          <Deferred>
+            {' '}
+            <FormActions toolId={tool.id} form={form} />
+            {enterCurrencyPair && (
+              <PinnedPairs
+                currentPair={exchangeRates.pairStates[0]?.pair}
+                onSelect={(pair) => setEntered({ ...context.entered, ...enterCurrencyPair(pair) })}
+              />
+            )}
+            {result && <ResultBlocks blocks={result.blocks} />}
+            {headline && hasAllRates && <ResultActions figure={headline} />}
+            {result && <RelatedTools tool={tool} />}
+            <References
+              assumptions={[...definition.assumptions, ...(dataSet?.assumptions ?? [])]}
+              sources={[...(dataSet?.sources ?? []), ...definition.sources]}
+              edition={dataSet && { period: describePeriod(dataSet), version: dataSet.version }}
             />
-          )}
-          {result && <ResultBlocks blocks={result.blocks} />}
-          {headline && hasAllRates && <ResultActions figure={headline} />}
-          {result && <RelatedTools tool={tool} />}
-          <References
-            assumptions={[...definition.assumptions, ...(dataSet?.assumptions ?? [])]}
-            sources={[...(dataSet?.sources ?? []), ...definition.sources]}
-            edition={dataSet && { period: describePeriod(dataSet), version: dataSet.version }}
-          />
+          </Deferred>{' '}
         </FormScrollView>
       </View>
       <FigureSheet figure={pressedFigure} onClose={() => setPressedFigure(undefined)} />

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import { memo, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Deferred } from '@/components/Deferred';
 import { Chip, ChipRow } from '@/components/fields/Chip';
 import { FieldFrame, InputBox } from '@/components/fields/FieldFrame';
 import { Stepper } from '@/components/fields/Stepper';
@@ -87,16 +88,18 @@ function NumberControlView({ unitSelect, ...inputProps }: NumberControlProps): R
           box
         )}
         {field.presets && field.presets.length > 0 && (
-          <ChipRow>
-            {field.presets.map((preset) => (
-              <Chip
-                key={preset}
-                label={t(toPresetQuantity(field, preset))}
-                isSelected={text !== '' && value.eq(preset)}
-                onPress={() => setText(path, preset)}
-              />
-            ))}
-          </ChipRow>
+          <Deferred>
+            <ChipRow>
+              {field.presets.map((preset) => (
+                <Chip
+                  key={preset}
+                  label={t(toPresetQuantity(field, preset))}
+                  isSelected={text !== '' && value.eq(preset)}
+                  onPress={() => setText(path, preset)}
+                />
+              ))}
+            </ChipRow>
+          </Deferred>
         )}
       </FieldFrame>
     </View>
