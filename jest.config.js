@@ -17,12 +17,13 @@ const logicProject = {
   moduleNameMapper: aliases,
 };
 
-/** `*.test.tsx` files drive screens, once under each platform's preset. */
+/** `*.test.tsx` files drive screens, once under each platform's preset, or `*.android.test.tsx` under Android's. */
 const screenProjects = ['ios', 'android'].map((platform) => ({
   ...sharedConfig,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
+  testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.tsx$'],
   setupFilesAfterEnv: ['<rootDir>/test-support/setup.ts'],
   moduleNameMapper: {
     ...aliases,

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { launchApp, press, pressKeys } from '@/test-support/app';
 import { createTape } from '@/test-support/records';
 import { createTestServices } from '@/test-support/services';
@@ -12,6 +12,13 @@ test('a failed write is reported, and the calculation stays on screen', async ()
   await pressKeys('2 + 3 =');
   expect(screen.getByText(/^Your last change could not be saved/)).toBeOnTheScreen();
   expect(screen.getByTestId('result')).toHaveTextContent('5');
+});
+
+test('a tap dismisses a notice, which covers the header', async () => {
+  await launchApp();
+  await press('Copy result');
+  fireEvent.press(screen.getByText('Copied'));
+  expect(screen.queryByText('Copied')).toBeNull();
 });
 
 test('a failed read is reported at the start', async () => {
