@@ -61,6 +61,11 @@ export function asMessage(key: string, params?: Message['params']): Message {
   return { key, params };
 }
 
+/** Joins sentences as the language does: with a space, or in Chinese without one. */
+export function joinSentences(first: Displayable, second: Displayable): Message {
+  return asMessage('common.twoSentences', { first, second });
+}
+
 /** A message with a plural form, such as `asCount('common.days', 3)`. */
 export function asCount(key: string, count: DecimalValue): Message {
   return { key, params: { count: asNumber(count) } };

@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/tokens';
 import { useSubscription } from '@/context/entitlement';
 import { useLocalization } from '@/context/locale';
 import { localizeDigits } from '@/lib/number-format';
-import { asCount, asLiteral } from '@/lib/quantity';
+import { asCount, asLiteral, asMessage, joinSentences, type Displayable } from '@/lib/quantity';
 import type { Plan, PlanId } from '@/services/billing/billingService';
 import { PlanOptions, PlansPlaceholder } from './PlanOptions';
 import { usePlans } from './usePlans';
@@ -37,14 +37,14 @@ function StoreUnavailable({ onRetry }: { onRetry: () => void }): ReactNode {
 function RenewalTerms({ plan: { id, price, trial } }: { plan: Plan }): ReactNode {
   const { t, locale } = useLocalization();
   const renewalKey = trial ? `upgrade.plan.${id}.renewalAfterTrial` : `upgrade.plan.${id}.renewal`;
-  const sentences = [
-    t(renewalKey, { price: asLiteral(localizeDigits(price, locale)) }),
-    t(trial ? 'upgrade.cancelTrial' : 'upgrade.cancelAnyTime'),
-    t('upgrade.staysFree'),
+  const sentences: Displayable[] = [
+    asMessage(renewalKey, { price: asLiteral(localizeDigits(price, locale)) }),
+    trial ? 'upgrade.cancelTrial' : 'upgrade.cancelAnyTime',
+    'upgrade.staysFree',
   ];
   return (
     <Text variant="caption" color="muted" align="center">
-      {sentences.join(' ')}
+      {t(sentences.reduce(joinSentences))}
     </Text>
   );
 }

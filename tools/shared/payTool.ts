@@ -1,5 +1,5 @@
 /** Definitions of tools that calculate with a country's rate table. */
-import { asMessage, type Displayable } from '@/lib/quantity';
+import { asMessage, joinSentences, type Displayable } from '@/lib/quantity';
 import { getRegionCurrency } from '@/lib/regions';
 import type { RateTable } from '@/lib/tax';
 import type {
@@ -56,7 +56,7 @@ function describeMissingTable(country: string): ToolResult {
 }
 
 function appendSentence(first: Displayable | undefined, second: Displayable): Displayable {
-  return first ? asMessage('pay.twoSentences', { first, second }) : second;
+  return first ? joinSentences(first, second) : second;
 }
 
 /** Adds the country field, the result for a country without a table, and an older region's year. */
