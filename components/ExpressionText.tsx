@@ -5,6 +5,7 @@ import { useLocalization } from '@/context/locale';
 import { useTheme } from '@/context/theme';
 import type { Draft } from '@/lib/draft';
 import { localizeAtoms } from '@/lib/expression';
+import { useFontScale } from './hooks/useFontScale';
 import { useStableCallback } from './hooks/useStableCallback';
 import { LiveText } from './LiveText';
 import type { TextProps } from './Text';
@@ -59,7 +60,8 @@ export function ExpressionText({
 }: ExpressionTextProps): ReactNode {
   const { locale } = useLocalization();
   const { colors } = useTheme();
-  const fontSize = props.fontSize ?? TEXT_VARIANTS[props.variant ?? 'body'].fontSize;
+  const fontScale = useFontScale(props.maxFontSizeMultiplier);
+  const fontSize = fontScale * (props.fontSize ?? TEXT_VARIANTS[props.variant ?? 'body'].fontSize);
   const moveCursor = useStableCallback(onMoveCursor);
   const spans = localizeAtoms(draft.atoms, locale).map((text, index) => (
     <Span key={index} text={text} endIndex={index + 1} onMoveCursor={moveCursor} />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { LANGUAGES, type Language, type Script } from '@/constants/languages';
 import {
   MIN_FONT_SIZE,
@@ -8,6 +8,7 @@ import {
   type TextVariant,
 } from '@/constants/typography';
 import { useLocalization } from '@/context/locale';
+import { useFontScale } from './hooks/useFontScale';
 import { Text, type TextProps } from './Text';
 
 interface FitTextProps extends Omit<TextProps, 'children' | 'fontSize' | 'style'> {
@@ -50,11 +51,12 @@ export function FitText({
   variant,
   maxFontSize,
   minFontSize = MIN_FONT_SIZE,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: FitTextProps): ReactNode {
   const { locale } = useLocalization();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale(maxFontSizeMultiplier);
   const [width, setWidth] = useState(Infinity);
   const fontSize = fitFontSize(children, props.language ?? locale.language, {
     width,

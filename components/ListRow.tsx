@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/tokens';
+import { useHasLargeText } from './hooks/useFontScale';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -27,13 +28,14 @@ export function ListRow({
   label,
   ...props
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       {...props}
       label={label ?? (subtitle ? `${title}, ${subtitle}` : title)}
       style={styles.row}
     >
-      {icon && <IconTile name={icon} color={isDestructive ? 'error' : 'accent'} />}
+      {icon && !hasLargeText && <IconTile name={icon} color={isDestructive ? 'error' : 'accent'} />}
       <View style={styles.texts}>
         <Text variant="strong" color={isDestructive ? 'error' : 'text'}>
           {title}

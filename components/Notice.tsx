@@ -34,7 +34,7 @@ export function Notice({ tone, text }: { tone: Tone; text: string }): ReactNode 
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.md,
     padding: SPACING.md,
     borderRadius: RADII.lg,

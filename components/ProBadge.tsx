@@ -13,7 +13,7 @@ export function ProBadge(): ReactNode {
   return (
     <View style={styles.badge}>
       <Icon name="lock-closed" size="xs" color="warning" />
-      <Text variant="small" color="warning">
+      <Text variant="small" color="warning" maxFontSizeMultiplier={1.3}>
         {t('common.pro')}
       </Text>
     </View>

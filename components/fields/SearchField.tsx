@@ -3,6 +3,7 @@ import { SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
 import { createStyles } from '@/context/theme';
 import { IconButton } from '../Button';
+import { useHasLargeText } from '../hooks/useFontScale';
 import { Icon } from '../Icon';
 import { InputBox } from './FieldFrame';
 import { TextInput } from './TextInput';
@@ -18,13 +19,14 @@ const MAX_QUERY_LENGTH = 80;
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocalization();
+  const hasLargeText = useHasLargeText();
   return (
     <InputBox style={styles.box}>
       <Icon name="search-outline" color="muted" />
       <TextInput
         role="searchbox"
         label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? t('common.search') : label}
         value={value}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"

@@ -76,7 +76,12 @@ export function LookPreview({
           )}
         </View>
       </View>
-      <FitText variant="small" align="center" color={isSelected ? 'accent' : 'muted'}>
+      <FitText
+        variant="small"
+        maxFontSizeMultiplier={1.2}
+        align="center"
+        color={isSelected ? 'accent' : 'muted'}
+      >
         {label}
       </FitText>
     </Touchable>

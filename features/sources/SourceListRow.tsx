@@ -34,7 +34,7 @@ function EntryLink({ entry }: { entry: SourceEntry }): ReactNode {
         <Text variant="control" color="accent">
           {entry.title}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6}>
           {detail}
         </Text>
       </View>
