@@ -3,7 +3,7 @@ import { listOf, timestampSchema } from '@/lib/schemas';
 import { countBytes } from '@/services/storage/recordFile';
 import type { RecordDefinition } from './definition';
 
-const MAX_SCENARIO_COUNT = 200;
+export const MAX_SCENARIO_COUNT = 200;
 const MAX_SCENARIO_BYTES = 1_000_000;
 
 const toolInputSchema = v.object({

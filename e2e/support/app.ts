@@ -8,8 +8,11 @@ import { createTestTranslator } from '@/test-support/translator';
 export const ANIMATION_WAIT_MS = 700;
 
 /** Opens the dev export with `records` stored and the `fakes` switched, and returns helpers that drive it by label. */
-export async function openApp(page, { url = '/', records = {}, fakes = {} } = {}) {
-  await page.clock.setSystemTime(NOW);
+export async function openApp(
+  page,
+  { url = '/', records = {}, fakes = {}, hasRealClock = false } = {},
+) {
+  if (!hasRealClock) await page.clock.setSystemTime(NOW);
   await page.addInitScript(
     (items) => {
       // Seeded once, so that a reload is a restart.

@@ -1,15 +1,21 @@
-/** Times actions through the screens, from the click to the end of the next frame. It asserts no limit. */
+/**
+ * Times actions through the screens, from the click to the end of the next frame, and to the last
+ * change of content. It asserts no limit. The clock is real, since a fake one also fakes frames.
+ */
 import { test } from '@playwright/test';
 import { formatMs, getMedian, printRow } from '@/benchmarks/timing';
+import { MAX_SCENARIO_COUNT } from '@/context/records/tools';
 import { MAX_FORMULA_COUNT } from '@/lib/formulas/read';
 import { MAX_TAPE_ENTRIES } from '@/lib/tape';
 import { createTape, createToolInputs } from '@/test-support/records';
 import { EVERY_RECORD } from '@/test-support/storedFormats';
 import { ANIMATION_WAIT_MS, openApp } from '../support/app';
 
-const KEY_PAUSE_MS = 200;
+const PRESS_DURATION_MS = 60;
+const KEY_PAUSE_MS = 300;
 const ROUND_COUNT = 5;
 
+const fakes = { billing: 'subscribed' };
 const fullTape = createTape(
   ...Array.from({ length: MAX_TAPE_ENTRIES }, (_, index) => [
     index ? 'ans+1' : '1',
@@ -24,6 +30,21 @@ const longDraft = {
   draft: { atoms: [...'1234+'.repeat(96)], cursor: 480 },
   isShowingResult: false,
 };
+
+const manyScenarios = Array.from({ length: MAX_SCENARIO_COUNT }, (_, index) => ({
+  ...createToolInputs('tip', { bill: String(index) })[0],
+  id: String(index),
+  name: `Dinner ${index}`,
+}));
+
+/** The entered values of a list of `count` items that each hold `item`. */
+const fillList = (listId, count, item) =>
+  Object.fromEntries([
+    [listId, String(count)],
+    ...Array.from({ length: count }).flatMap((_, index) =>
+      Object.entries(item).map(([id, text]) => [`${listId}.${index}.${id}`, text]),
+    ),
+  ]);
 
 const openTool = (id, fields, labelKey) => ({
   url: `/tools/${id}`,
@@ -48,6 +69,26 @@ const KEY_PRESSES = {
   ),
   'take-home pay': openTool('take-home-pay', {}, 'field.grossPay'),
   'unit converter': openTool('units', {}, 'everydayMeasures.value'),
+  'budget, 20 lines': openTool(
+    'budget',
+    { income: '9000', ...fillList('expenses', 20, { amount: '75' }) },
+    'field.amount',
+  ),
+  'four offers': openTool(
+    'offer-comparison',
+    fillList('offers', 4, { salary: '90000' }),
+    'field.yearlySalary',
+  ),
+  'investment return, 60 lines': openTool(
+    'cash-flow-return',
+    { finalValue: '7000', ...fillList('transactions', 60, { amount: '100', date: '2024-03-01' }) },
+    'field.amount',
+  ),
+  'saved formula': {
+    url: `/formulas/${EVERY_RECORD.formulas[0].id}`,
+    records: { formulas: EVERY_RECORD.formulas },
+    prepare: (app) => app.pressLabel(EVERY_RECORD.formulas[0].variables[0]),
+  },
 };
 
 const OPENINGS = {
@@ -68,36 +109,59 @@ const OPENINGS = {
     prepare: (app) => app.pressLabel('Tools'),
     label: 'Saved formulas',
   },
+  '200 scenarios': {
+    url: '/tools/tip',
+    records: { scenarios: manyScenarios },
+    label: 'Scenarios',
+    closeLabel: 'Close',
+  },
   'all sources': { url: '/settings', label: 'All sources' },
 };
 
-async function timePress(page, control) {
-  await control.scrollIntoViewIfNeeded();
-  await page.evaluate(() => {
-    window.pressDuration = new Promise((resolve) => {
-      const startFrameTimer = () => {
-        const start = performance.now();
-        requestAnimationFrame(() => setTimeout(() => resolve(performance.now() - start)));
-      };
-      addEventListener('click', startFrameTimer, { capture: true, once: true });
-    });
+/** Runs in the page. Resolves with the times from the next click, once the screen has settled. */
+function observeNextClick(settleMs) {
+  window.pressTimes = new Promise((resolve) => {
+    const startTimers = ({ timeStamp }) => {
+      const times = {};
+      const recordTime = (name) => () => (times[name] = performance.now() - timeStamp);
+      // The highest priority puts this task right after the frame, ahead of React's deferred work.
+      requestAnimationFrame(() =>
+        scheduler.postTask(recordTime('frameMs'), { priority: 'user-blocking' }),
+      );
+      const observer = new MutationObserver(recordTime('settledMs'));
+      observer.observe(document.body, { subtree: true, childList: true, characterData: true });
+      setTimeout(() => {
+        observer.disconnect();
+        resolve(times);
+      }, settleMs);
+    };
+    addEventListener('click', startTimers, { capture: true, once: true });
   });
-  await control.click();
-  return page.evaluate(() => window.pressDuration);
+}
+
+async function timePress(page, control, settleMs) {
+  await control.scrollIntoViewIfNeeded();
+  await page.evaluate(observeNextClick, settleMs);
+  await control.click({ delay: PRESS_DURATION_MS });
+  return page.evaluate(() => window.pressTimes);
+}
+
+function printTimes(label, samples) {
+  const formatMedian = (name) => formatMs(getMedian(samples.map((times) => times[name])));
+  printRow(label, formatMedian('frameMs'), formatMedian('settledMs'));
 }
 
 for (const [name, { url, records, prepare }] of Object.entries(KEY_PRESSES)) {
   test(`key press: ${name}`, async ({ page }) => {
-    const app = await openApp(page, { url, records });
+    const app = await openApp(page, { url, records, fakes, hasRealClock: true });
     await prepare?.(app);
-    const durations = [];
+    const samples = [];
     for (const label of Array(ROUND_COUNT)
       .fill(['1', '2', '3', 'Backspace', 'Backspace', 'Backspace'])
       .flat()) {
-      await page.waitForTimeout(KEY_PAUSE_MS);
-      durations.push(await timePress(page, app.findControl(label)));
+      samples.push(await timePress(page, app.findControl(label), KEY_PAUSE_MS));
     }
-    printRow(`key press: ${name}`, formatMs(getMedian(durations)));
+    printTimes(`key press: ${name}`, samples);
   });
 }
 
@@ -105,15 +169,15 @@ for (const [name, { url, records, prepare, label, closeLabel = 'Back' }] of Obje
   OPENINGS,
 )) {
   test(`open: ${name}`, async ({ page }) => {
-    const app = await openApp(page, { url, records, fakes: { billing: 'subscribed' } });
-    const durations = [];
+    const app = await openApp(page, { url, records, fakes, hasRealClock: true });
+    const samples = [];
     for (let round = 0; round < ROUND_COUNT; round += 1) {
       await prepare?.(app);
       await page.waitForTimeout(ANIMATION_WAIT_MS);
-      durations.push(await timePress(page, page.getByRole('button', { name: label }).last()));
-      await page.waitForTimeout(ANIMATION_WAIT_MS);
+      const control = page.getByRole('button', { name: label }).last();
+      samples.push(await timePress(page, control, ANIMATION_WAIT_MS));
       await app.pressLabel(closeLabel);
     }
-    printRow(`open: ${name}`, formatMs(getMedian(durations)));
+    printTimes(`open: ${name}`, samples);
   });
 }
