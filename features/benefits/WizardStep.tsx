@@ -48,7 +48,7 @@ function StateCard({ form }: { form: FormController }): ReactNode {
         options={text ? states : [{ id: '', label: t('benefits.field.chooseState') }, ...states]}
         selectedId={text}
         error={error && t(error)}
-        onSelect={(id) => form.setText('state', id)}
+        onSelect={(id) => form.actions.setText('state', id)}
       />
     </Card>
   );
@@ -76,7 +76,7 @@ export function WizardStep({
     const incompleteField = fields.find(isIncomplete);
     if (!incompleteField) return onNext();
     setHasTriedToContinue(true);
-    form.focusField(incompleteField.path);
+    form.actions.focusField(incompleteField.path);
   };
 
   return (

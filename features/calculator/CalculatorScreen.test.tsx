@@ -78,6 +78,12 @@ describe('typing', () => {
     expect(getLine()).toHaveTextContent('123');
   });
 
+  test('a screen reader reads the expression as typed', async () => {
+    await launchApp();
+    await pressKeys('1200 + 7');
+    expect(getLine()).toHaveAccessibilityValue({ text: '1,200 + 7' });
+  });
+
   test('the draft and its cursor survive a restart', async () => {
     const services = await launchApp();
     await pressKeys('7 / 2');

@@ -61,7 +61,7 @@ export function FormulaRunner({ formula, sentValue }: FormulaRunnerProps): React
   useAnnouncement(headline ? `${t(headline.label)}: ${t(headline.value)}` : errorText);
 
   const editFormula = (): void => {
-    form.blur();
+    form.actions.blur();
     requireSubscription(() => openEditor({ id: formula.id }));
   };
   // SentValueBar prefers an empty field, and here the value belongs to the first variable.

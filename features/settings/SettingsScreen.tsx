@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { BelowFold } from '@/components/BelowFold';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
@@ -17,10 +18,12 @@ export function SettingsScreen(): ReactNode {
       <ScreenScrollView contentContainerStyle={styles.content}>
         <LocaleSection />
         <AppearanceSection />
-        <SubscriptionSection />
-        <WeatherSection />
-        <AboutSection />
-        <DataSection />
+        <BelowFold>
+          <SubscriptionSection />
+          <WeatherSection />
+          <AboutSection />
+          <DataSection />
+        </BelowFold>
       </ScreenScrollView>
     </Screen>
   );

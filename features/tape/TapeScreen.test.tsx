@@ -51,6 +51,13 @@ test('lines are grouped by day, with the newest at the bottom', async () => {
 });
 
 describe('editing', () => {
+  test('later lines show their new results before the edit is saved', async () => {
+    await openTape();
+    await press('2 + 3 = 5');
+    await pressKeys('0');
+    expect(listLines()).toEqual(['ans × 2 = 64']);
+  });
+
   test('an invalid edit keeps the old result and marks the line', async () => {
     await openTape();
     await editLine('2 + 3 = 5', '/ 0');

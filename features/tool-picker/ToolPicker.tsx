@@ -1,7 +1,8 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BelowFold } from '@/components/BelowFold';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/fields/SearchField';
 import { Sheet } from '@/components/sheets/Sheet';
@@ -35,8 +36,6 @@ function ToolCatalog({ value, onClose }: ToolPickerProps): ReactNode {
   const matches = useToolSearch(tools, query);
   // Markets has no field to receive a value.
   const showsMarkets = !value && (matches?.hasMarkets ?? true);
-  // The long list lies below the fold, so it follows the sheet's first frame.
-  const hasRenderedOnce = useDeferredValue(true, false);
   const openTool = useOpenTool();
   const onOpen = (tool: Tool): void => {
     onClose();
@@ -59,7 +58,11 @@ function ToolCatalog({ value, onClose }: ToolPickerProps): ReactNode {
         )}
         {matches && matches.tools.length > 0 && <ToolList tools={matches.tools} onOpen={onOpen} />}
         {showsMarkets && <MarketsLink onOpen={onClose} />}
-        {!matches && hasRenderedOnce && <MoneyTools tools={tools} onOpen={onOpen} />}
+        {!matches && (
+          <BelowFold>
+            <MoneyTools tools={tools} onOpen={onOpen} />
+          </BelowFold>
+        )}
         {matches?.tools.length === 0 && !showsMarkets && (
           <EmptyState
             icon="search-outline"

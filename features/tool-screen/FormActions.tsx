@@ -15,7 +15,7 @@ export function FormActions({ toolId, form }: { toolId: string; form: FormContro
   const [isShowingScenarios, setIsShowingScenarios] = useState(false);
   const replaceInputs = (entered: EnteredValues, messageKey: string): void => {
     const previous = form.entered;
-    form.blur();
+    form.actions.blur();
     form.setEntered(entered);
     showToast({
       text: t(messageKey),

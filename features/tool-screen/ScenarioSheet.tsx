@@ -1,11 +1,12 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '@/components/Button';
 import { Card, ListCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { TextField } from '@/components/fields/TextField';
+import { useStableCallback } from '@/components/hooks/useStableCallback';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/sheets/Sheet';
 import { showToast } from '@/components/Toast';
@@ -24,6 +25,41 @@ interface ScenarioSheetProps {
   onOpen: (entered: EnteredValues) => void;
   onClose: () => void;
 }
+
+interface ScenarioRowProps {
+  scenario: Scenario;
+  onOpen: (scenario: Scenario) => void;
+  onDelete: (scenario: Scenario) => void;
+}
+
+const ScenarioRow = memo(function ScenarioRow({
+  scenario,
+  onOpen,
+  onDelete,
+}: ScenarioRowProps): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <ListCard>
+      <View style={styles.row}>
+        <View style={styles.scenario}>
+          <ListRow
+            title={scenario.name}
+            subtitle={t(asDate(toCalendarDate(new Date(scenario.updatedAt))))}
+            trailingIcon={null}
+            onPress={() => onOpen(scenario)}
+          />
+        </View>
+        <IconButton
+          variant="plain"
+          icon="trash-outline"
+          iconColor="error"
+          label={t('common.deleteNamed', { name: asLiteral(scenario.name) })}
+          onPress={() => onDelete(scenario)}
+        />
+      </View>
+    </ListCard>
+  );
+});
 
 function ScenarioManager({ toolId, entered, onOpen, onClose }: ScenarioSheetProps): ReactNode {
   const { t } = useLocalization();
@@ -52,62 +88,49 @@ function ScenarioManager({ toolId, entered, onOpen, onClose }: ScenarioSheetProp
     showToast({ text: t('scenario.saved') });
     onClose();
   };
-  const deleteScenario = (scenario: Scenario): void => {
+  const deleteScenario = useStableCallback((scenario: Scenario) => {
     store.setState(allScenarios.filter(({ id }) => id !== scenario.id));
     const undo = (): void => store.setState([scenario, ...store.getState()]);
     showToast({ text: t('scenario.deleted'), action: { label: t('common.undo'), onPress: undo } });
-  };
-  const openScenario = (scenario: Scenario): void => {
+  });
+  const openScenario = useStableCallback((scenario: Scenario) => {
     onClose();
     onOpen(scenario.fields);
-  };
+  });
+
+  const saveCard = (
+    <Card style={styles.saveCard}>
+      <TextField
+        label={t('field.name')}
+        value={name}
+        error={error && t(error)}
+        maxLength={MAX_TEXT_LENGTH}
+        onChangeText={setName}
+        onSubmitEditing={saveScenario}
+      />
+      <Button icon="bookmark-outline" label={t('scenario.save')} onPress={saveScenario} />
+    </Card>
+  );
 
   return (
-    <BottomSheetScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
-    >
-      <Card>
-        <TextField
-          label={t('field.name')}
-          value={name}
-          error={error && t(error)}
-          maxLength={MAX_TEXT_LENGTH}
-          onChangeText={setName}
-          onSubmitEditing={saveScenario}
-        />
-        <Button icon="bookmark-outline" label={t('scenario.save')} onPress={saveScenario} />
-      </Card>
-      {scenarios.length === 0 ? (
+    <BottomSheetFlatList
+      data={scenarios}
+      keyExtractor={({ id }: Scenario) => id}
+      renderItem={({ item }: { item: Scenario }) => (
+        <ScenarioRow scenario={item} onOpen={openScenario} onDelete={deleteScenario} />
+      )}
+      ListHeaderComponent={saveCard}
+      ListEmptyComponent={
         <EmptyState
           icon="bookmarks-outline"
           title={t('scenario.empty')}
           hint={t('scenario.emptyHint')}
         />
-      ) : (
-        <ListCard>
-          {scenarios.map((scenario) => (
-            <View key={scenario.id} style={styles.row}>
-              <View style={styles.scenario}>
-                <ListRow
-                  title={scenario.name}
-                  subtitle={t(asDate(toCalendarDate(new Date(scenario.updatedAt))))}
-                  trailingIcon={null}
-                  onPress={() => openScenario(scenario)}
-                />
-              </View>
-              <IconButton
-                variant="plain"
-                icon="trash-outline"
-                iconColor="error"
-                label={t('common.deleteNamed', { name: asLiteral(scenario.name) })}
-                onPress={() => deleteScenario(scenario)}
-              />
-            </View>
-          ))}
-        </ListCard>
-      )}
-    </BottomSheetScrollView>
+      }
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
+    />
   );
 }
 
@@ -121,7 +144,8 @@ export function ScenarioSheet(props: ScenarioSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  content: { paddingHorizontal: SPACING.lg, gap: SPACING.sm },
+  saveCard: { marginBottom: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   scenario: { flex: 1 },
 });

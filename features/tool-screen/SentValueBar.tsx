@@ -26,7 +26,7 @@ export function SentValueBar({ value, form }: { value: Decimal; form: FormContro
   const toText = ({ field }: FormField<NumberField>): string => toFieldText(field, value);
 
   const placeValue = useEffectEvent(() => {
-    if (target) form.setText(target.path, toText(target));
+    if (target) form.actions.setText(target.path, toText(target));
   });
   useEffect(() => placeValue(), []);
 
@@ -37,7 +37,7 @@ export function SentValueBar({ value, form }: { value: Decimal; form: FormContro
   const moveValue = (path: string): void => {
     const nextTarget = numberFields.find((formField) => formField.path === path);
     if (!nextTarget || path === target.path) return;
-    form.setTexts({ [target.path]: target.text, [path]: toText(nextTarget) });
+    form.actions.setTexts({ [target.path]: target.text, [path]: toText(nextTarget) });
     setTarget(nextTarget);
   };
 

@@ -11,7 +11,7 @@ import {
   selectOption,
 } from '@/test-support/app';
 import { createToolInputs, toStorageItems } from '@/test-support/records';
-import { createTestServices } from '@/test-support/services';
+import { createTestServices, readStoredRecord } from '@/test-support/services';
 
 const LOAN = { principal: '10000', rate: '6', term: '12', termUnit: 'months' };
 
@@ -94,6 +94,17 @@ describe('fields', () => {
     expect(getHeadline()).toHaveTextContent('$54.00');
   });
 
+  test('200 key presses in one burst are all entered, in order', async () => {
+    await openTool('tip');
+    await enterNumber(
+      'Bill',
+      Array.from({ length: 67 }, (_, index) => `${index + 10} +`)
+        .join(' ')
+        .slice(0, -1),
+    );
+    expect(screen.getByText('= 2,881')).toBeOnTheScreen();
+  });
+
   test('a long press pastes', async () => {
     await openTool('tip');
     getStringAsync.mockResolvedValueOnce('$1,250.50');
@@ -118,6 +129,37 @@ describe('fields', () => {
     await press('June 1950');
     await press('Jun 15, 1950');
     expect(getHeadline()).toHaveTextContent('76 years');
+  });
+});
+
+describe('a list', () => {
+  const BUDGET = {
+    income: '1000',
+    expenses: '2',
+    'expenses.0.amount': '100',
+    'expenses.1.amount': '200',
+  };
+
+  test('typing in one item does not re-render another', async () => {
+    await openTool('budget', BUDGET);
+    await press('Amount');
+    const propsBefore = getField('Amount').props;
+    await pressKeys('5');
+    expect(getField('Amount').props).toBe(propsBefore);
+  });
+
+  test('a choice in one item keeps what was just typed in another', async () => {
+    await openTool('budget', BUDGET);
+    await enterNumber('Amount', '150');
+    await selectOption('Category', 'health');
+    expect(getHeadline()).toHaveTextContent('$650.00');
+  });
+
+  test('removing one item keeps what was just typed in another', async () => {
+    await openTool('budget', BUDGET);
+    await enterNumber('Amount', '150');
+    await press(/^Remove.* 2$/);
+    expect(getHeadline()).toHaveTextContent('$850.00');
   });
 });
 
@@ -175,6 +217,19 @@ describe('scenarios', () => {
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
   });
 
+  test('the 201st scenario is refused', async () => {
+    const [inputs] = createToolInputs('tip', { bill: '84' });
+    const scenarios = Array.from({ length: 200 }, (_, index) => ({
+      ...inputs,
+      id: `${index}`,
+      name: 'Lunch',
+    }));
+    const services = await launchApp({ url: '/tools/tip', records: { scenarios } });
+    await saveScenario('Dinner');
+    expect(screen.getByText(/200/)).toBeOnTheScreen();
+    expect(readStoredRecord(services, 'scenarios')).toHaveLength(200);
+  });
+
   test('a deleted scenario comes back with Undo', async () => {
     const scenario = {
       ...createToolInputs('tip', { bill: '84' })[0],
@@ -203,6 +258,11 @@ describe('the result', () => {
     await openTool('loan', LOAN);
     await press('Copy result');
     expect(setStringAsync).toHaveBeenLastCalledWith('$860.66');
+  });
+
+  test('offers no copy when it is only a message', async () => {
+    await openTool('take-home-pay', {}, { region: 'AF' });
+    expect(screen.queryByLabelText('Copy result')).toBeNull();
   });
 
   test('goes to the calculator as shown', async () => {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BelowFold } from '@/components/BelowFold';
 import { Deferred } from '@/components/Deferred';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { useIsCompact } from '@/components/hooks/useIsCompact';
@@ -10,7 +11,7 @@ import { CurrencyProvider, useLocalization } from '@/context/locale';
 import type { Decimal } from '@/lib/decimal';
 import { asMessage, asYear, type Displayable } from '@/lib/quantity';
 import { getRegionCurrency } from '@/lib/regions';
-import type { DataSet, Figure, ToolDefinition } from '@/tools/framework';
+import type { DataSet, Figure, ToolDefinition, ToolResult } from '@/tools/framework';
 import { listNumberFields } from '@/tools/framework/form';
 import { fillExample } from '@/tools/framework/run';
 import type { Tool } from '@/tools/registry';
@@ -45,6 +46,11 @@ function describePeriod({ year, validTo }: DataSet): Displayable {
   return endsInNextYear
     ? asMessage('result.range', { from: asYear(year), to: asYear(year + 1) })
     : asYear(year);
+}
+
+/** Such as "Not eligible": there is nothing to copy or send. */
+function isMessageOnly({ headline, blocks }: ToolResult): boolean {
+  return typeof headline.value === 'string' && !blocks.some(Boolean);
 }
 
 function ToolBody({
@@ -88,7 +94,6 @@ function ToolBody({
         >
           {!isCardCollapsed && (
             <Deferred>
-              {' '}
               <ToolHeadline
                 headline={headline}
                 fields={fields}
@@ -107,10 +112,9 @@ function ToolBody({
           <Deferred>
             <RatesCard {...exchangeRates} />
             {sentValue && <SentValueBar value={sentValue} form={form} />}
-          </Deferred>{' '}
+          </Deferred>
           <FormCard form={form} />
           <Deferred>
-            {' '}
             <FormActions toolId={tool.id} form={form} />
             {enterCurrencyPair && (
               <PinnedPairs
@@ -118,15 +122,19 @@ function ToolBody({
                 onSelect={(pair) => setEntered({ ...context.entered, ...enterCurrencyPair(pair) })}
               />
             )}
-            {result && <ResultBlocks blocks={result.blocks} />}
-            {headline && hasAllRates && <ResultActions figure={headline} />}
-            {result && <RelatedTools tool={tool} />}
-            <References
-              assumptions={[...definition.assumptions, ...(dataSet?.assumptions ?? [])]}
-              sources={[...(dataSet?.sources ?? []), ...definition.sources]}
-              edition={dataSet && { period: describePeriod(dataSet), version: dataSet.version }}
-            />
-          </Deferred>{' '}
+            <BelowFold>
+              {result && <ResultBlocks blocks={result.blocks} />}
+              {result && hasAllRates && !isMessageOnly(result) && (
+                <ResultActions figure={result.headline} />
+              )}
+              {result && <RelatedTools tool={tool} />}
+              <References
+                assumptions={[...definition.assumptions, ...(dataSet?.assumptions ?? [])]}
+                sources={[...(dataSet?.sources ?? []), ...definition.sources]}
+                edition={dataSet && { period: describePeriod(dataSet), version: dataSet.version }}
+              />
+            </BelowFold>
+          </Deferred>
         </FormScrollView>
       </View>
       <FigureSheet figure={pressedFigure} onClose={() => setPressedFigure(undefined)} />

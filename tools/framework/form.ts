@@ -14,6 +14,8 @@ export interface FormField<F extends Field = Field> {
   /** The entered text or the default: a canonical expression, an option id, a date or a count. */
   text: string;
   value: unknown;
+  /** False while `text` is empty or the default. */
+  isEntered: boolean;
   /** True for an empty field that the result needs. */
   isMissing: boolean;
   error?: Displayable;
@@ -67,19 +69,28 @@ function readDate(field: DateField, text: string): Reading {
   return { text, value: text, error: isInRange ? undefined : error };
 }
 
-/** The values under `prefix`, with the prefix removed from their paths. */
-export function selectByPrefix(entered: EnteredValues, prefix: string): EnteredValues {
-  const entries = Object.entries(entered).filter(([path]) => path.startsWith(prefix));
-  return Object.fromEntries(entries.map(([path, text]) => [path.slice(prefix.length), text]));
+/** The values of the first `count` items of the list at `listPath`, by their paths within the item. */
+export function splitListValues(
+  entered: EnteredValues,
+  listPath: string,
+  count: number,
+): EnteredValues[] {
+  const items = Array.from({ length: count }, (): Record<string, string> => ({}));
+  for (const [path, text] of Object.entries(entered)) {
+    if (!path.startsWith(`${listPath}.`)) continue;
+    const [index, ...itemPath] = path.slice(listPath.length + 1).split('.');
+    const item = items[Number(index)];
+    if (item) item[itemPath.join('.')] = text;
+  }
+  return items;
 }
 
 function readList(field: ListField, path: string, entered: EnteredValues): Reading {
   const enteredCount = Number(entered[path] ?? field.defaultCount) || field.minCount;
   const count = Math.min(Math.max(enteredCount, field.minCount), field.maxCount);
-  const forms = Array.from({ length: count }, (_, index) => {
-    const prefix = `${path}.${index}.`;
-    return readForm(field.getItemFields(index, selectByPrefix(entered, prefix)), entered, prefix);
-  });
+  const forms = splitListValues(entered, path, count).map((itemValues, index) =>
+    readForm(field.getItemFields(index, itemValues), entered, `${path}.${index}.`),
+  );
   const value = forms.map((form) => form.inputs);
   return { text: String(count), value, items: forms.map((form) => form.fields) };
 }
@@ -113,7 +124,8 @@ export function readForm(fields: Fields, entered: EnteredValues, prefix = ''): F
     const isShown = isVisible(field, form.inputs);
     const reading = readField(field, path, isShown ? entered : {});
     form.inputs[id] = reading.value;
-    if (isShown) form.fields.push({ isMissing: false, ...reading, path, field });
+    const isEntered = Boolean(entered[path]);
+    if (isShown) form.fields.push({ isMissing: false, ...reading, isEntered, path, field });
   }
   return form;
 }

@@ -20,7 +20,7 @@ import {
   type NumberField,
   type ToolContext,
 } from '@/tools/framework';
-import { selectByPrefix } from '@/tools/framework/form';
+import { splitListValues } from '@/tools/framework/form';
 import { sumAmounts } from '@/tools/shared/breakdowns';
 import { formatElapsedMonths, toMonthlySeries } from '@/tools/shared/charts';
 import { calculatePay, readJurisdiction } from '@/tools/shared/jurisdiction';
@@ -54,7 +54,7 @@ interface MonthlyBudget {
 }
 
 function selectPlace(entered: EnteredValues, index: number): EnteredValues {
-  return selectByPrefix(entered, `places.${index}.`);
+  return splitListValues(entered, 'places', PLACES.length)[index] ?? {};
 }
 
 function createCostField(label: string, example?: string): NumberField {

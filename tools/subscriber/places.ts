@@ -1,7 +1,7 @@
 /** One person in several places: a list item holds what depends on the place, the form the rest. */
 import type { RateTable } from '@/lib/tax';
 import type { EnteredValues, Fields, ToolContext } from '@/tools/framework';
-import { selectByPrefix } from '@/tools/framework/form';
+import { splitListValues } from '@/tools/framework/form';
 import {
   LOCAL_RATE_OPTION_ID,
   createAreaFields,
@@ -16,7 +16,7 @@ export const PLACE_COUNTS = { minCount: 2, maxCount: 4, defaultCount: 2 };
 export function listEnteredPlaces(entered: EnteredValues, listId: string): EnteredValues[] {
   const { minCount, maxCount, defaultCount } = PLACE_COUNTS;
   const length = Math.min(Math.max(Number(entered[listId]) || defaultCount, minCount), maxCount);
-  return Array.from({ length }, (_, index) => selectByPrefix(entered, `${listId}.${index}.`));
+  return splitListValues(entered, listId, length);
 }
 
 function isPersonalField(table: RateTable, fieldId: string): boolean {

@@ -8,9 +8,8 @@ import { sortOptions } from '@/components/sheets/OptionSheet';
 import { useLocalization } from '@/context/locale';
 import type { Displayable } from '@/lib/quantity';
 import type { ChoiceField } from '@/tools/framework';
-import { selectChoice } from '@/tools/framework/edits';
 import type { FormField } from '@/tools/framework/form';
-import type { FormController } from './useFormController';
+import type { FieldActions } from './useFormController';
 
 /** Up to this many options, with this many characters in all, fit one row of segments. */
 const MAX_SEGMENT_COUNT = 3;
@@ -52,15 +51,13 @@ const ChoiceView = memo(function ChoiceView({
 
 export function ChoiceControl({
   formField,
-  form,
+  actions,
 }: {
   formField: FormField<ChoiceField>;
-  form: FormController;
+  actions: FieldActions;
 }): ReactNode {
   const { conversions, ...field } = formField.field;
-  const select = useStableCallback((id: string) =>
-    form.setEntered(selectChoice(form.entered, form.fields, formField, id)),
-  );
+  const select = useStableCallback((id: string) => actions.selectOption(formField, id));
   return (
     <ChoiceView
       field={field}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Divider } from '@/components/Card';
@@ -9,27 +10,21 @@ import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { SPACING } from '@/constants/tokens';
 import { useLocalization } from '@/context/locale';
-import {
-  MAX_TEXT_LENGTH,
-  type ChoiceField,
-  type EnteredValues,
-  type NumberField,
-} from '@/tools/framework';
+import { MAX_TEXT_LENGTH, type ChoiceField } from '@/tools/framework';
 import { getSiblingPath } from '@/tools/framework/edits';
 import { flattenFields, type FormField } from '@/tools/framework/form';
 import { ChoiceControl } from './ChoiceControl';
-import { ListControl } from './ListControl';
+import { ListControl, type FieldsProps } from './ListControl';
 import { NumberControl } from './NumberControl';
 import { useCellStyle } from './useCellStyle';
-import type { FormController } from './useFormController';
+import { getFocusWithin } from './useFormController';
 
-interface FieldGroupProps {
-  fields: readonly FormField[];
-  form: FormController;
-}
-
-interface ControlProps extends FieldGroupProps {
+interface CellProps extends Omit<FieldsProps, 'fields'> {
   formField: FormField;
+  /** The choice of unit that is drawn inside a number field. */
+  unitField: FormField<ChoiceField> | undefined;
+  /** The choice that a button swaps with this one. */
+  swapField: FormField | undefined;
 }
 
 function isChoice(formField: FormField): formField is FormField<ChoiceField> {
@@ -49,21 +44,22 @@ function isAdvanced({ field, path }: FormField, fields: readonly FormField[]): b
 }
 
 /** A unit is stored with the first number, so a choice counts only when it is not the default. */
-function isChanged({ field, path, text }: FormField, entered: EnteredValues): boolean {
-  return field.type === 'choice' ? text !== field.default : Boolean(entered[path]);
+function isChanged({ field, text, isEntered }: FormField): boolean {
+  return field.type === 'choice' ? text !== field.default : isEntered;
 }
 
-function SwapButton({ formField, fields, form }: ControlProps): ReactNode {
-  const { t } = useLocalization();
+function findSwapField(formField: FormField, fields: readonly FormField[]): FormField | undefined {
   const otherId = isChoice(formField) ? formField.field.swapsWith : undefined;
-  const other =
-    otherId && fields.find(({ path }) => path === getSiblingPath(formField.path, otherId));
-  if (!other) return null;
+  return otherId
+    ? fields.find(({ path }) => path === getSiblingPath(formField.path, otherId))
+    : undefined;
+}
+
+function SwapButton({ formField, swapField, actions }: CellProps): ReactNode {
+  const { t } = useLocalization();
+  if (!swapField) return null;
   const swap = (): void =>
-    form.setTexts({
-      [formField.path]: other.text,
-      [other.path]: formField.text,
-    });
+    actions.setTexts({ [formField.path]: swapField.text, [swapField.path]: formField.text });
   return (
     <IconButton
       variant="tinted"
@@ -75,7 +71,7 @@ function SwapButton({ formField, fields, form }: ControlProps): ReactNode {
   );
 }
 
-function Control({ formField, fields, form }: ControlProps): ReactNode {
+function Control({ formField, unitField, focus, actions }: CellProps): ReactNode {
   const { t } = useLocalization();
   const { field, path, text, error } = formField;
   const texts = {
@@ -83,23 +79,19 @@ function Control({ formField, fields, form }: ControlProps): ReactNode {
     hint: field.hint && t(field.hint),
     error: error && t(error),
   };
-  const setText = (nextText: string): void => form.setText(path, nextText);
+  const setText = (nextText: string): void => actions.setText(path, nextText);
   switch (field.type) {
-    case 'number': {
-      const unitField = fields.find((candidate) => isUnitOf(candidate, formField));
-      const unitSelect = unitField && <ChoiceControl formField={unitField} form={form} />;
+    case 'number':
       return (
         <NumberControl
-          formField={formField as FormField<NumberField>}
-          focus={form.focus?.path === path ? form.focus : undefined}
-          setText={form.setText}
-          focusField={form.focusField}
-          unitSelect={unitSelect}
+          formField={{ ...formField, field }}
+          focus={focus}
+          actions={actions}
+          unitSelect={unitField && <ChoiceControl formField={unitField} actions={actions} />}
         />
       );
-    }
     case 'choice':
-      return <ChoiceControl formField={{ ...formField, field }} form={form} />;
+      return <ChoiceControl formField={{ ...formField, field }} actions={actions} />;
     case 'toggle':
       return (
         <View style={styles.toggle}>
@@ -123,7 +115,7 @@ function Control({ formField, fields, form }: ControlProps): ReactNode {
           value={text}
           placeholder={field.placeholder && t(field.placeholder)}
           maxLength={MAX_TEXT_LENGTH}
-          onFocus={form.blur}
+          onFocus={actions.blur}
           onChangeText={setText}
         />
       );
@@ -131,32 +123,47 @@ function Control({ formField, fields, form }: ControlProps): ReactNode {
       return (
         <ListControl
           formField={{ ...formField, field }}
-          form={form}
-          renderItem={(itemFields) => <FieldGroup fields={itemFields} form={form} />}
+          focus={focus}
+          actions={actions}
+          ItemFields={FieldGroup}
         />
       );
   }
 }
 
+// Fields are rebuilt on each key press, so one that has not changed is recognized by value.
+const Cell = memo(function Cell(props: CellProps): ReactNode {
+  const style = useCellStyle(props.formField);
+  return (
+    <View style={style}>
+      <SwapButton {...props} />
+      <Control {...props} />
+    </View>
+  );
+}, dequal);
+
 /** A unit choice is drawn inside its number field, not on its own. */
-function FieldRows({ fields, form }: FieldGroupProps): ReactNode {
-  const getCellStyle = useCellStyle();
+function FieldRows({ fields, focus, actions }: FieldsProps): ReactNode {
   return (
     <View style={styles.group}>
       {fields
         .filter(({ field }) => field.type !== 'choice' || field.unitOf === undefined)
         .map((formField) => (
-          <View key={formField.path} style={getCellStyle(formField)}>
-            <SwapButton formField={formField} fields={fields} form={form} />
-            <Control formField={formField} fields={fields} form={form} />
-          </View>
+          <Cell
+            key={formField.path}
+            formField={formField}
+            unitField={fields.find((candidate) => isUnitOf(candidate, formField))}
+            swapField={findSwapField(formField, fields)}
+            focus={getFocusWithin(focus, formField.path)}
+            actions={actions}
+          />
         ))}
     </View>
   );
 }
 
 /** The fields of a form or a list item, with the rare ones under "More options". */
-export function FieldGroup({ fields, form }: FieldGroupProps): ReactNode {
+export function FieldGroup({ fields, focus, actions }: FieldsProps): ReactNode {
   const { t } = useLocalization();
   const advancedFields = fields.filter((formField) => isAdvanced(formField, fields));
   const allAdvancedFields = flattenFields(advancedFields);
@@ -164,7 +171,8 @@ export function FieldGroup({ fields, form }: FieldGroupProps): ReactNode {
     <View>
       <FieldRows
         fields={fields.filter((formField) => !advancedFields.includes(formField))}
-        form={form}
+        focus={focus}
+        actions={actions}
       />
       {advancedFields.length > 0 && (
         <View style={styles.advanced}>
@@ -172,14 +180,12 @@ export function FieldGroup({ fields, form }: FieldGroupProps): ReactNode {
           {/* Values from an earlier visit affect the result, so they are never hidden on opening. */}
           <Disclosure
             title={t('form.moreOptions')}
-            isInitiallyOpen={allAdvancedFields.some((formField) =>
-              isChanged(formField, form.entered),
-            )}
+            isInitiallyOpen={allAdvancedFields.some(isChanged)}
             isForcedOpen={allAdvancedFields.some(
-              ({ path, error, isMissing }) => error ?? (isMissing || path === form.focus?.path),
+              ({ path, error, isMissing }) => error ?? (isMissing || path === focus?.path),
             )}
           >
-            <FieldRows fields={advancedFields} form={form} />
+            <FieldRows fields={advancedFields} focus={focus} actions={actions} />
           </Disclosure>
         </View>
       )}

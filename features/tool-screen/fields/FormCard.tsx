@@ -6,7 +6,7 @@ import type { FormController } from './useFormController';
 export function FormCard({ form }: { form: FormController }): ReactNode {
   return (
     <Card>
-      <FieldGroup fields={form.fields} form={form} />
+      <FieldGroup fields={form.fields} focus={form.focus} actions={form.actions} />
     </Card>
   );
 }

@@ -69,7 +69,7 @@ export function FormScrollView({
           actionLabel={t(form.hasNextField || onSubmit ? 'common.next' : 'common.done')}
           onKey={form.pressKey}
           onAction={onSubmit && !form.hasNextField ? onSubmit : form.focusNextField}
-          onHide={form.blur}
+          onHide={form.actions.blur}
         />
       )}
     </>

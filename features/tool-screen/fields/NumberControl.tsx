@@ -1,5 +1,4 @@
-import { dequal } from 'dequal';
-import { memo, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Deferred } from '@/components/Deferred';
 import { Chip, ChipRow } from '@/components/fields/Chip';
@@ -29,8 +28,8 @@ function toPresetQuantity({ format, currency }: NumberField, preset: string): Qu
     : asNumber(preset);
 }
 
-function NumberControlView({ unitSelect, ...inputProps }: NumberControlProps): ReactNode {
-  const { formField, focus, setText } = inputProps;
+export function NumberControl({ unitSelect, ...inputProps }: NumberControlProps): ReactNode {
+  const { formField, focus, actions } = inputProps;
   const { t, locale, currency } = useLocalization();
   const focusedViewRef = use(FocusedViewContext);
   const { path, field, text, error } = formField;
@@ -49,7 +48,7 @@ function NumberControlView({ unitSelect, ...inputProps }: NumberControlProps): R
     ? t(field.unit)
     : field.format === 'percent' && !unitSelect && PERCENT_SIGN;
   const step = (change: number): void =>
-    setText(path, clamp(add(round(value), change), field.min, field.max).toFixed());
+    actions.setText(path, clamp(add(round(value), change), field.min, field.max).toFixed());
 
   const box = (
     <InputBox
@@ -95,7 +94,7 @@ function NumberControlView({ unitSelect, ...inputProps }: NumberControlProps): R
                   key={preset}
                   label={t(toPresetQuantity(field, preset))}
                   isSelected={text !== '' && value.eq(preset)}
-                  onPress={() => setText(path, preset)}
+                  onPress={() => actions.setText(path, preset)}
                 />
               ))}
             </ChipRow>
@@ -105,12 +104,6 @@ function NumberControlView({ unitSelect, ...inputProps }: NumberControlProps): R
     </View>
   );
 }
-
-/** Fields are rebuilt on each key press, so one that has not changed is recognized by value. */
-export const NumberControl = memo(
-  NumberControlView,
-  (previous, next) => !previous.unitSelect && !next.unitSelect && dequal(previous, next),
-);
 
 const styles = StyleSheet.create({
   steppedBox: { flex: 1, minHeight: 0, paddingHorizontal: 0 },

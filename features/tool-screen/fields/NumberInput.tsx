@@ -9,20 +9,20 @@ import { localizeAtoms } from '@/lib/expression';
 import { joinAtoms } from '@/lib/expression/atoms';
 import type { NumberField } from '@/tools/framework';
 import type { FormField } from '@/tools/framework/form';
-import { getFieldDraft, type Focus, type FormController } from './useFormController';
+import { getFieldDraft, type FieldActions, type Focus } from './useFormController';
 
-export interface NumberInputProps extends Pick<FormController, 'setText' | 'focusField'> {
+export interface NumberInputProps {
   formField: FormField<NumberField>;
   /** Undefined while another field, or none, has the focus. */
   focus: Focus | undefined;
+  actions: FieldActions;
 }
 
 /** The text of a number field. A tap selects it, a second places the cursor, a long press pastes. */
 export function NumberInput({
   formField: { path, field, text },
   focus,
-  setText,
-  focusField,
+  actions: { setText, focusField },
 }: NumberInputProps): ReactNode {
   const styles = useStyles();
   const { t, locale } = useLocalization();

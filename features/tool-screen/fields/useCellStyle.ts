@@ -16,25 +16,23 @@ const PICKER_CHROME_WIDTH = 48;
 const MAX_HALF_WIDTH = 220;
 
 /** A half-width field shares its row only while its label stays on one line and no word breaks. */
-export function useCellStyle(): (formField: FormField) => ViewStyle {
+export function useCellStyle({ field, text }: FormField): ViewStyle {
   const { t, locale } = useLocalization();
   const { fontScale } = useWindowDimensions();
   const measure = (words: string, fontSize: number): number =>
     estimateTextWidth(words, LANGUAGES[locale.language].script) * fontSize;
 
-  return ({ field, text }) => {
-    if (!field.isHalfWidth || (field.type === 'choice' && field.isSearchable)) return FULL_WIDTH;
-    const selectedLabel = field.type === 'choice' && getSelectedLabel(field, text);
-    const optionWords = selectedLabel ? t(selectedLabel).split(' ') : [];
-    const minWidth =
-      fontScale *
-      Math.max(
-        MIN_INPUT_WIDTH,
-        measure(t(field.label), TEXT_VARIANTS.label.fontSize + 1),
-        ...optionWords.map(
-          (word) => measure(word, TEXT_VARIANTS.strong.fontSize) + PICKER_CHROME_WIDTH,
-        ),
-      );
-    return minWidth > MAX_HALF_WIDTH ? FULL_WIDTH : { ...FULL_WIDTH, flexBasis: '40%', minWidth };
-  };
+  if (!field.isHalfWidth || (field.type === 'choice' && field.isSearchable)) return FULL_WIDTH;
+  const selectedLabel = field.type === 'choice' && getSelectedLabel(field, text);
+  const optionWords = selectedLabel ? t(selectedLabel).split(' ') : [];
+  const minWidth =
+    fontScale *
+    Math.max(
+      MIN_INPUT_WIDTH,
+      measure(t(field.label), TEXT_VARIANTS.label.fontSize + 1),
+      ...optionWords.map(
+        (word) => measure(word, TEXT_VARIANTS.strong.fontSize) + PICKER_CHROME_WIDTH,
+      ),
+    );
+  return minWidth > MAX_HALF_WIDTH ? FULL_WIDTH : { ...FULL_WIDTH, flexBasis: '40%', minWidth };
 }

@@ -14,8 +14,8 @@ import {
 } from '@/lib/draft';
 import { getErrorMessage } from '@/lib/expression';
 import { isNumeralAtom, isOperandEnd, joinAtoms } from '@/lib/expression/atoms';
-import type { EnteredValues } from '@/tools/framework';
-import { pinChoices } from '@/tools/framework/edits';
+import type { ChoiceField, EnteredValues } from '@/tools/framework';
+import { pinChoices, removeListItem, selectChoice } from '@/tools/framework/edits';
 import { listNumberFields, type FormField } from '@/tools/framework/form';
 
 export interface Focus {
@@ -24,23 +24,28 @@ export interface Focus {
   cursor: number | undefined;
 }
 
-/**
- * The state of a form whose number fields share the docked keypad. Every function but `setEntered`
- * and `setTexts` keeps its identity between renders.
- */
+/** These keep their identity between renders and act on the latest state, so fields can be memoized. */
+export interface FieldActions {
+  /** These two also store the units on screen. */
+  setText: (path: string, text: string) => void;
+  setTexts: (textsByPath: EnteredValues) => void;
+  selectOption: (choice: FormField<ChoiceField>, optionId: string) => void;
+  removeItem: (list: FormField, index: number) => void;
+  focusField: (path: string, cursor?: number) => void;
+  blur: () => void;
+}
+
+/** The state of a form whose number fields share the docked keypad. */
 export interface FormController {
   fields: readonly FormField[];
   entered: EnteredValues;
   setEntered: (entered: EnteredValues) => void;
-  /** These two also store the units on screen. */
-  setText: (path: string, text: string) => void;
-  setTexts: (textsByPath: EnteredValues) => void;
   focus: Focus | undefined;
-  focusField: (path: string, cursor?: number) => void;
   hasNextField: boolean;
+  actions: FieldActions;
+  /** These two keep their identity, for the keypad. */
   pressKey: (key: EditKey) => void;
   focusNextField: () => void;
-  blur: () => void;
 }
 
 export function getFieldDraft(text: string, cursor: number | undefined): Draft {
@@ -97,19 +102,35 @@ export function useFormController(
     setFocus({ path: focus.path, cursor: after.cursor });
   });
 
+  const actions = {
+    setText: useStableCallback(setText),
+    setTexts: useStableCallback(setTexts),
+    selectOption: useStableCallback((choice: FormField<ChoiceField>, optionId: string) =>
+      setEntered(selectChoice(entered, fields, choice, optionId)),
+    ),
+    removeItem: useStableCallback((list: FormField, index: number) => {
+      moveFocus(undefined);
+      setEntered(removeListItem(entered, list, index));
+    }),
+    focusField: useStableCallback((path: string, cursor?: number) => moveFocus({ path, cursor })),
+    blur: useStableCallback(() => moveFocus(undefined)),
+  };
+
   return {
     fields,
     entered,
     setEntered,
-    setText: useStableCallback(setText),
-    setTexts,
     focus,
-    focusField: useStableCallback((path: string, cursor?: number) => moveFocus({ path, cursor })),
     hasNextField: nextField !== undefined,
+    actions,
     pressKey,
     focusNextField: useStableCallback(() =>
       moveFocus(nextField && { path: nextField.path, cursor: undefined }),
     ),
-    blur: useStableCallback(() => moveFocus(undefined)),
   };
+}
+
+/** `focus` if it is on the field at `path` or on one inside it, and otherwise undefined. */
+export function getFocusWithin(focus: Focus | undefined, path: string): Focus | undefined {
+  return `${focus?.path}.`.startsWith(`${path}.`) ? focus : undefined;
 }
