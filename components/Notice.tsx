@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '@/constants/tokens';
+import { useLocalization } from '@/context/locale';
 import { useTheme } from '@/context/theme';
+import { useFontScale } from './hooks/useFontScale';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, getTextStyle } from './Text';
 
 export const TONE_ICONS = {
   info: 'information-circle-outline',
@@ -16,6 +18,8 @@ export type Tone = keyof typeof TONE_ICONS;
 
 export function Notice({ tone, text }: { tone: Tone; text: string }): ReactNode {
   const { colors } = useTheme();
+  const { lineHeight = 0 } = getTextStyle('control', useLocalization().locale.language);
+  const firstLineHeight = lineHeight * useFontScale();
   return (
     <View
       style={[
@@ -23,7 +27,9 @@ export function Notice({ tone, text }: { tone: Tone; text: string }): ReactNode 
         { backgroundColor: colors[`${tone}Tint`], borderColor: colors.border },
       ]}
     >
-      <Icon name={TONE_ICONS[tone]} color={tone} />
+      <View style={[styles.icon, { minHeight: firstLineHeight }]}>
+        <Icon name={TONE_ICONS[tone]} color={tone} />
+      </View>
       <Text variant="control" color={tone} style={styles.text}>
         {text}
       </Text>
@@ -40,5 +46,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.lg,
     borderWidth: 1,
   },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

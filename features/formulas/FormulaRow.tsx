@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { useHasLargeText } from '@/components/hooks/useFontScale';
 import { IconTile } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -19,6 +20,7 @@ interface FormulaRowProps {
 
 export function FormulaRow({ formula, onRun, onShowActions }: FormulaRowProps): ReactNode {
   const { t, locale } = useLocalization();
+  const hasLargeText = useHasLargeText();
   const expressionText = formatSavedFormula(formula.expression, locale);
   return (
     <Card style={styles.card}>
@@ -28,7 +30,7 @@ export function FormulaRow({ formula, onRun, onShowActions }: FormulaRowProps): 
         onPress={onRun}
         style={styles.summary}
       >
-        <IconTile name="flask-outline" />
+        {!hasLargeText && <IconTile name="flask-outline" />}
         <View style={styles.texts}>
           <Text variant="heading">{formula.name}</Text>
           <Text variant="caption" color="muted">

@@ -3,7 +3,7 @@ import { useDatabase, useRecord, useServices, useToday } from '@/context/app';
 import { useIsSubscriber } from '@/context/entitlement';
 import { useToolCountry } from '@/features/tool-picker/useTools';
 import type { EnteredValues, ToolContext, ToolDefinition, ToolResult } from '@/tools/framework';
-import { readForm, type FormField } from '@/tools/framework/form';
+import { readForm, updateTypedNumber, type FormField } from '@/tools/framework/form';
 import { runTool } from '@/tools/framework/run';
 import type { Tool } from '@/tools/registry';
 import { useExchangeRates, type ExchangeRates } from './rates/useExchangeRates';
@@ -67,6 +67,7 @@ export function useToolState(tool: Tool, definition: ToolDefinition): ToolState 
   const fields =
     calculatedContext === context
       ? run.fields
-      : readForm(definition.getFields(context), entered).fields;
+      : (updateTypedNumber(run.fields, calculatedContext.entered, entered) ??
+        readForm(definition.getFields(context), entered).fields);
   return { context, fields, result: run.result, exchangeRates, setEntered };
 }

@@ -1,6 +1,6 @@
 import { toEnglish } from '@/test-support/english';
 import { choiceField, dateField, integerField, listField, moneyField, toggleField } from './fields';
-import { flattenFields, readForm } from './form';
+import { flattenFields, readForm, updateTypedNumber } from './form';
 
 const label = 'field.amount';
 
@@ -84,5 +84,48 @@ describe('a list', () => {
     ['999999', 3],
   ])('with the stored count %s has %i items', (text, expected) => {
     expect(readOneField(items, text).items).toHaveLength(expected);
+  });
+});
+
+describe('updateTypedNumber', () => {
+  const definitions = {
+    total: moneyField({ label }),
+    isShared: toggleField({ label, default: false }),
+    items: listField({
+      label,
+      addLabel: label,
+      minCount: 2,
+      maxCount: 2,
+      defaultCount: 2,
+      getItemFields: () => ({ price: moneyField({ label }) }),
+    }),
+  };
+  const previous = { total: '5', 'items.0.price': '1', 'items.1.price': '2' };
+  const { fields } = readForm(definitions, previous);
+  const findField = (updatedFields, path) =>
+    flattenFields(updatedFields).find((formField) => formField.path === path);
+
+  test('reads a number inside a list item', () => {
+    const updated = updateTypedNumber(fields, previous, { ...previous, 'items.1.price': '2*3' });
+    expect(findField(updated, 'items.1.price').value.toFixed()).toBe('6');
+  });
+
+  test('keeps the identity of the other fields', () => {
+    const updated = updateTypedNumber(fields, previous, { ...previous, 'items.1.price': '2*3' });
+    expect(findField(updated, 'items.0.price')).toBe(findField(fields, 'items.0.price'));
+  });
+
+  test('keeps a conflict, so that its message does not blink while typing', () => {
+    const conflicting = [{ ...fields[0], error: 'result.outOfReach' }];
+    const [total] = updateTypedNumber(conflicting, previous, { ...previous, total: '55' });
+    expect(total.error).toBe('result.outOfReach');
+  });
+
+  test.each([
+    ['a toggle', { ...previous, isShared: 'true' }],
+    ['two numbers', { ...previous, total: '6', 'items.0.price': '7' }],
+    ['a removed number', { 'items.0.price': '1', 'items.1.price': '2' }],
+  ])('declines after a change to %s', (_, entered) => {
+    expect(updateTypedNumber(fields, previous, entered)).toBeUndefined();
   });
 });

@@ -143,3 +143,34 @@ export function listNumberFields(fields: readonly FormField[]): FormField<Number
     (formField): formField is FormField<NumberField> => formField.field.type === 'number',
   );
 }
+
+function rereadNumber(fields: readonly FormField[], path: string, text: string): FormField[] {
+  return fields.map((formField) => {
+    const { field, items } = formField;
+    if (formField.path === path && field.type === 'number') {
+      const { value, isMissing = false, error = formField.error } = readNumber(field, text);
+      return { ...formField, text, value, isMissing, error, isEntered: text !== '' };
+    }
+    return items && path.startsWith(`${formField.path}.`)
+      ? { ...formField, items: items.map((itemFields) => rereadNumber(itemFields, path, text)) }
+      : formField;
+  });
+}
+
+/**
+ * `fields`, which were read from `previous`, with the one number that differs in `entered` read
+ * again. Errors stay until the next full reading. Undefined after any other change.
+ */
+export function updateTypedNumber(
+  fields: readonly FormField[],
+  previous: EnteredValues,
+  entered: EnteredValues,
+): FormField[] | undefined {
+  const [path, ...otherPaths] = Object.keys({ ...previous, ...entered }).filter(
+    (candidate) => previous[candidate] !== entered[candidate],
+  );
+  const typedField = listNumberFields(fields).find((formField) => formField.path === path);
+  const text = typedField && entered[typedField.path];
+  if (!typedField || text === undefined || otherPaths.length > 0) return undefined;
+  return rereadNumber(fields, typedField.path, text);
+}
