@@ -84,7 +84,7 @@ export function ListControl({
   const { field, path, items = [], error } = formField;
   const removeItem = useStableCallback((index: number) => actions.removeItem(formField, index));
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, styles.fullWidth]}>
       {!field.getItemTitle && items.length > 0 && <Text variant="heading">{t(field.label)}</Text>}
       {items.map((itemFields, index) => (
         <ListItem
@@ -114,6 +114,7 @@ export function ListControl({
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm + 2 },
+  fullWidth: { width: '100%' },
   item: { flexDirection: 'row' },
   itemHeader: { flexDirection: 'row', alignItems: 'center' },
   grow: { flex: 1 },
