@@ -35,7 +35,7 @@ export function sortOptions<T extends Option>(options: readonly T[], language: L
   return [...options].sort((left, right) => compare(left.label, right.label));
 }
 
-/** A long list of options. With search, the selected one leads the list. */
+/** A long list of options. The selected one leads, so that it is in view. */
 export function OptionSheet<Id extends string>({
   title,
   options,
@@ -49,10 +49,10 @@ export function OptionSheet<Id extends string>({
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const search = useMemo(() => {
-    const rank = (option: Option): number => (isSearchable && option.id === selectedId ? 0 : 1);
+    const rank = (option: Option): number => (option.id === selectedId ? 0 : 1);
     const ordered = [...options].sort((left, right) => rank(left) - rank(right));
     return createSearch(ordered, ({ id, label }) => [label, id]);
-  }, [options, selectedId, isSearchable]);
+  }, [options, selectedId]);
 
   const renderOption = ({ item }: { item: Option<Id> }): ReactElement => {
     const isSelected = item.id === selectedId;

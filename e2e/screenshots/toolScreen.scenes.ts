@@ -50,6 +50,18 @@ defineScene('tool-references', {
 });
 defineScene('tool-schedule', { ...loan, prepare: (app) => app.press('result.schedule') });
 defineScene('tool-scenarios', { ...loan, prepare: (app) => app.press('scenario.title') });
+defineScene('tool-saved-scenarios', {
+  ...loan,
+  records: {
+    ...loan.records,
+    scenarios: ['Credit union, 30 years', 'Bank offer'].map((name) => ({
+      ...loan.records.toolInputs[0],
+      id: name,
+      name,
+    })),
+  },
+  prepare: (app) => app.press('scenario.title'),
+});
 defineScene('tool-calendar', {
   url: '/tools/age',
   prepare: (app) => app.press('field.dateOfBirth'),

@@ -32,6 +32,8 @@ export async function openToolExample(page, tool, settings = {}) {
     records: { settings: { ...settings, region }, toolInputs: createToolInputs(tool.id, entered) },
   });
   await expect(page.getByTestId('headline')).toBeVisible();
+  // The disclaimer ends the part of the screen that mounts after the first frame.
+  await expect(page.getByText(app.t('tool.disclaimer'))).toBeVisible();
   await expandToContent(page);
   return app;
 }
