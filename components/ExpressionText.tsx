@@ -13,6 +13,8 @@ import type { TextProps } from './Text';
 interface ExpressionTextProps extends Omit<TextProps, 'children'> {
   draft: Draft;
   hasCaret: boolean;
+  /** Atoms from this index on are plain text, which is quicker to draw than a tap target. */
+  tappableCount?: number;
   onMoveCursor: (cursor: number) => void;
 }
 
@@ -55,6 +57,7 @@ const Caret = memo(function Caret({
 export function ExpressionText({
   draft,
   hasCaret,
+  tappableCount = Infinity,
   onMoveCursor,
   ...props
 }: ExpressionTextProps): ReactNode {
@@ -63,9 +66,13 @@ export function ExpressionText({
   const fontScale = useFontScale(props.maxFontSizeMultiplier);
   const fontSize = fontScale * (props.fontSize ?? TEXT_VARIANTS[props.variant ?? 'body'].fontSize);
   const moveCursor = useStableCallback(onMoveCursor);
-  const spans = localizeAtoms(draft.atoms, locale).map((text, index) => (
-    <Span key={index} text={text} endIndex={index + 1} onMoveCursor={moveCursor} />
-  ));
+  const spans = localizeAtoms(draft.atoms, locale).map((text, index) =>
+    index >= tappableCount ? (
+      text
+    ) : (
+      <Span key={index} text={text} endIndex={index + 1} onMoveCursor={moveCursor} />
+    ),
+  );
   const caretColor = props.color === 'onFill' ? colors.onFill : colors.accent;
   if (hasCaret)
     spans.splice(draft.cursor, 0, <Caret key="caret" fontSize={fontSize} color={caretColor} />);

@@ -24,7 +24,7 @@ for (const [name, { country, ...selection }] of Object.entries(PLACES)) {
   test(`free-pay ${name}`, async ({ page }) => {
     const example = fillExample(takeHomePay, createToolContext({}, { region: country }));
     await page.setViewportSize({ width: 360, height: 640 });
-    await openApp(page, {
+    const app = await openApp(page, {
       url: '/tools/take-home-pay',
       records: {
         settings: { region: country },
@@ -32,7 +32,7 @@ for (const [name, { country, ...selection }] of Object.entries(PLACES)) {
       },
     });
     await expect(page.getByTestId('headline')).toBeVisible();
-    await expandToContent(page);
+    await expandToContent(app);
     await page.screenshot({ path: `screenshots/pay/${name}.png` });
   });
 }

@@ -6,8 +6,10 @@ import { openApp } from './app';
 
 const PHONE_WIDTH = 360;
 
-/** Makes the window as tall as the screen's content, so that nothing is scrolled out of view. */
-export async function expandToContent(page) {
+/** Makes the window as tall as a tool's content, so that nothing is scrolled out of view. */
+export async function expandToContent({ page, t }) {
+  // The disclaimer ends the part of the screen that mounts after the first frame.
+  await expect(page.getByText(t('tool.disclaimer'))).toBeVisible();
   const hiddenHeight = await page.evaluate(() =>
     Math.max(
       ...[...document.querySelectorAll('div')]
@@ -32,8 +34,6 @@ export async function openToolExample(page, tool, settings = {}) {
     records: { settings: { ...settings, region }, toolInputs: createToolInputs(tool.id, entered) },
   });
   await expect(page.getByTestId('headline')).toBeVisible();
-  // The disclaimer ends the part of the screen that mounts after the first frame.
-  await expect(page.getByText(app.t('tool.disclaimer'))).toBeVisible();
-  await expandToContent(page);
+  await expandToContent(app);
   return app;
 }

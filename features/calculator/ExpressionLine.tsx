@@ -12,17 +12,22 @@ interface ExpressionLineProps {
   onPaste: () => void;
 }
 
+interface ExpressionProps extends Pick<ExpressionLineProps, 'onMoveCursor'> {
+  tappableCount: number;
+}
+
 /** From this many atoms the expression is set smaller, before it wraps and then scrolls. */
 const LONG_ATOM_COUNT = 16;
 const SMALL_FONT_SIZE = 18;
 
-function Expression({ onMoveCursor }: Pick<ExpressionLineProps, 'onMoveCursor'>): ReactNode {
+function Expression({ tappableCount, onMoveCursor }: ExpressionProps): ReactNode {
   const inputLine = useRecord('inputLine');
   const draft = getDisplayedDraft(inputLine, useRecord('tape', selectLastEntry));
   return (
     <ExpressionText
       draft={draft}
       hasCaret={!inputLine.isShowingResult}
+      tappableCount={tappableCount}
       onMoveCursor={onMoveCursor}
       variant="expression"
       fontSize={draft.atoms.length >= LONG_ATOM_COUNT ? SMALL_FONT_SIZE : undefined}
@@ -33,12 +38,8 @@ function Expression({ onMoveCursor }: Pick<ExpressionLineProps, 'onMoveCursor'>)
   );
 }
 
-/** The control around the expression. Only a screen reader needs its value, so that can lag. */
-function ExpressionControl({
-  onMoveCursor,
-  onPaste,
-  children,
-}: ExpressionLineProps & { children: ReactNode }): ReactNode {
+/** Tap targets and the screen reader's value are not needed while typing, so they follow a pause. */
+function ExpressionControl({ onMoveCursor, onPaste }: ExpressionLineProps): ReactNode {
   const { t, locale } = useLocalization();
   const inputLine = useDebouncedRecord('inputLine');
   const draft = getDisplayedDraft(inputLine, useRecord('tape', selectLastEntry));
@@ -52,7 +53,7 @@ function ExpressionControl({
       onLongPress={onPaste}
       style={styles.line}
     >
-      {children}
+      <Expression tappableCount={draft.atoms.length} onMoveCursor={onMoveCursor} />{' '}
     </Pressable>
   );
 }
@@ -67,9 +68,7 @@ export function ExpressionLine({ onMoveCursor, onPaste }: ExpressionLineProps): 
   };
   return (
     <ScrollView ref={scrollRef} style={styles.scroll} onContentSizeChange={followCursor}>
-      <ExpressionControl onMoveCursor={onMoveCursor} onPaste={onPaste}>
-        <Expression onMoveCursor={onMoveCursor} />
-      </ExpressionControl>
+      <ExpressionControl onMoveCursor={onMoveCursor} onPaste={onPaste} />
     </ScrollView>
   );
 }
