@@ -1,6 +1,6 @@
 /**
  * Times actions through the screens, from the click to the end of the next frame, and to the last
- * change of content. It asserts no limit. The clock is real, since a fake one also fakes frames.
+ * change of text. It asserts no limit. The clock is real, since a fake one also fakes frames.
  */
 import { test } from '@playwright/test';
 import { formatMs, getMedian, printRow } from '@/benchmarks/timing';
@@ -128,7 +128,11 @@ function observeNextClick(settleMs) {
       requestAnimationFrame(() =>
         scheduler.postTask(recordTime('frameMs'), { priority: 'user-blocking' }),
       );
-      const observer = new MutationObserver(recordTime('settledMs'));
+      let text;
+      const observer = new MutationObserver(() => {
+        if (text !== document.body.textContent) recordTime('settledMs')();
+        text = document.body.textContent;
+      });
       observer.observe(document.body, { subtree: true, childList: true, characterData: true });
       setTimeout(() => {
         observer.disconnect();
