@@ -1,5 +1,5 @@
 /** Definitions of tools that calculate with a country's rate table. */
-import { asMessage, joinSentences, type Displayable } from '@/lib/quantity';
+import { joinSentences, type Displayable } from '@/lib/quantity';
 import { getRegionCurrency } from '@/lib/regions';
 import type { RateTable } from '@/lib/tax';
 import type {
