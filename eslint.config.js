@@ -63,6 +63,11 @@ const LITERAL_TEXT = {
   message: 'Text that users see comes from locales/.',
 };
 
+const STRAY_SPACE = {
+  selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+  message: 'React Native rejects a string outside <Text>, and Jest does not.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', 'dev/dist-*', 'build', 'test-results', '**/.expo', 'ios', 'android'] },
   expoConfig,
@@ -105,6 +110,8 @@ module.exports = defineConfig([
   {
     files: ['{app,features,components}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-syntax': ['error', UNROUNDED_ARITHMETIC, HEX_COLOR, LITERAL_TEXT] },
+    rules: {
+      'no-restricted-syntax': ['error', UNROUNDED_ARITHMETIC, HEX_COLOR, LITERAL_TEXT, STRAY_SPACE],
+    },
   },
 ]);
