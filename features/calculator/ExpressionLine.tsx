@@ -53,7 +53,7 @@ function ExpressionControl({ onMoveCursor, onPaste }: ExpressionLineProps): Reac
       onLongPress={onPaste}
       style={styles.line}
     >
-      <Expression tappableCount={draft.atoms.length} onMoveCursor={onMoveCursor} />{' '}
+      <Expression tappableCount={draft.atoms.length} onMoveCursor={onMoveCursor} />
     </Pressable>
   );
 }
