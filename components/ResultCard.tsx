@@ -154,7 +154,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.lg,
     // A ring in the page's colour separates the line from the content that scrolls under it.
-    boxShadow: `0 0 0 5px ${colors.page}`,
+    boxShadow: `0 0 0 7px ${colors.page}`,
   },
   pinnedLabel: { flex: 4 },
   pinnedValue: { flex: 5 },
